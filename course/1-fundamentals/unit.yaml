@@ -1,0 +1,2 @@
+title: Fundamentals
+summary: Print, store and calculate your first values.

@@ -1,0 +1,2 @@
+title: Control flow
+summary: Make a script decide, repeat and stop.

@@ -1,0 +1,2 @@
+title: Functions and arrays
+summary: Name your steps and work with whole collections.

@@ -1,0 +1,2 @@
+title: PHP for the web
+summary: Build a site with forms, sessions and a sign-in.

@@ -1,0 +1,2 @@
+title: Databases
+summary: Store and query data safely with PDO and SQL.

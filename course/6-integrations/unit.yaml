@@ -1,0 +1,2 @@
+title: Integrations
+summary: Exchange files and JSON, and build and call APIs.

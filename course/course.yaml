@@ -1,0 +1,1 @@
+contentVersion: 1
