@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import { contentVersionSchema, printedNameSchema } from '../records';
+
+export const certificateRequestSchema = v.object({
+  printedName: printedNameSchema,
+  contentVersion: contentVersionSchema,
+});
+export type CertificateRequest = v.InferOutput<typeof certificateRequestSchema>;
+
+/** Crockford's base 32, which omits the easily misread I, L, O and U. */
+const SERIAL_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const SERIAL_BYTE_COUNT = 12;
+
+/** Formats SERIAL_BYTE_COUNT random bytes as a serial such as `TL-7K2M-9QXD-4HBW`. */
+export function formatSerial(randomBytes: Uint8Array): string {
+  const symbols = Array.from(randomBytes, byte =>
+    SERIAL_ALPHABET.charAt(byte % SERIAL_ALPHABET.length),
+  ).join('');
+  return `TL-${symbols.slice(0, 4)}-${symbols.slice(4, 8)}-${symbols.slice(8)}`;
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { profileSchema, progressSchema, snippetRecordSchema } from '../records';
+
+/** The unit of sync: the whole current state of one record. */
+export const syncRecordSchema = v.variant('kind', [
+  v.object({ kind: v.literal('profile'), value: profileSchema }),
+  v.object({ kind: v.literal('progress'), value: progressSchema }),
+  v.object({ kind: v.literal('snippet'), value: snippetRecordSchema }),
+]);
+export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
+
+/** Returns `profile`, `progress:<itemId>` or `snippet:<id>`, which is unique within an account. */
+export function getRecordKey(record: SyncRecord): string {
+  switch (record.kind) {
+    case 'profile':
+      return 'profile';
+    case 'progress':
+      return `progress:${record.value.itemId}`;
+    case 'snippet':
+      return `snippet:${record.value.id}`;
+  }
+}
