@@ -1,0 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The editable element of the editor on the visible screen. */
+export function getEditorContent(page: Page) {
+  return page
+    .locator('iframe[title="Code editor"]:visible')
+    .last()
+    .contentFrame()
+    .getByRole('textbox', { name: 'PHP code' });
+}
+
+/** Pastes `code` over the editor's text, so that no bracket is closed and no line is indented. */
+export async function setEditorCode(page: Page, code: string) {
+  const content = getEditorContent(page);
+  await expect(content).toBeVisible();
+  await content.press('ControlOrMeta+a');
+  await content.press('Backspace');
+  await content.evaluate((element, text) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/plain', text);
+    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  }, code);
+}
+
+/** The rendered lines, which is the whole text for code that is a few screens long at most. */
+export async function getEditorCode(page: Page) {
+  const content = getEditorContent(page);
+  await expect(content).toBeVisible();
+  return (await content.locator('.cm-line').allTextContents()).join('\n');
+}
