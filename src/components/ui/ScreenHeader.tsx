@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { CONTENT_COLUMN } from './Screen';
+import { Text } from './Text';
+
+const leadingButtons = {
+  back: { icon: 'caretLeft', label: 'Back' },
+  close: { icon: 'x', label: 'Close' },
+} as const;
+
+interface ScreenHeaderProps {
+  title: string;
+  /** A tab has no leading button and a larger title. */
+  leading?: keyof typeof leadingButtons;
+  /** Replaces going back. */
+  onLeadingPress?: () => void;
+  /** Spans a tablet's whole width, above the editor. */
+  fullWidth?: boolean;
+  /** Trailing controls. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  leading,
+  onLeadingPress,
+  fullWidth,
+  children,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View className={`min-h-14 flex-row items-center ${fullWidth ? 'px-4' : CONTENT_COLUMN}`}>
+      {leading && (
+        <View className="-ml-3">
+          <IconButton
+            {...leadingButtons[leading]}
+            onPress={onLeadingPress ?? (() => navigation.goBack())}
+          />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant={leading ? 'heading' : 'display'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1 pr-2"
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
