@@ -1,0 +1,24 @@
+import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../runner/limits';
+import type { RunResult } from '../runner/types';
+
+const FATAL_ERROR = /\b(Fatal|Parse) error: /;
+const WARNING = /\b(Warning|Notice|Deprecated): .* on line \d+/;
+
+/** `exitOk` alone cannot tell a fatal error from a deliberate `exit(1)`. */
+export function hasFatalError(result: RunResult): boolean {
+  return !result.exitOk && FATAL_ERROR.test(result.stderr);
+}
+
+/** Lines that the script itself logs to stderr are not warnings. */
+export function hasWarning(result: RunResult): boolean {
+  return WARNING.test(result.stderr);
+}
+
+/** Returns why `result` fails whatever it printed, or null when its output decides. */
+export function findRunFailure(result: RunResult, noWarnings: boolean): string | null {
+  if (result.timedOut) return `Your code was still running after ${TIME_LIMIT_MS / 1000} s.`;
+  if (result.outputCapped) return `Your code printed more than ${MAX_OUTPUT_BYTES / 1024} KB.`;
+  if (hasFatalError(result)) return 'Your code stopped with an error.';
+  if (noWarnings && hasWarning(result)) return 'PHP gave a warning, and this task allows none.';
+  return null;
+}
