@@ -16,5 +16,11 @@ export const MAX_VISIT_BYTES = 8 * MEGABYTE;
 export const MAX_REQUEST_BODY_BYTES = 4 * MEGABYTE;
 /** PHP's `upload_max_filesize`. A larger file arrives with UPLOAD_ERR_INI_SIZE. */
 export const MAX_UPLOAD_BYTES = 2 * MEGABYTE;
+/** A request's method, path and headers. */
+export const MAX_REQUEST_HEAD_CHARACTERS = 32_000;
 export const MAX_CODE_CHARACTERS = 200_000;
 export const MAX_STDIN_CHARACTERS = 1_000_000;
+
+export function toMegabytes(byteCount: number): number {
+  return byteCount / MEGABYTE;
+}

@@ -1,0 +1,63 @@
+import type { PhpRunner } from '../../core/runner/types';
+import { validateRequest, validateScript } from '../../core/runner/validateJob';
+import { type JobOutcome, startPhpWorker, type WorkerPlatform } from './phpWorker';
+import { sendRequest } from './sendRequest';
+import type { WorkerJob } from './workerProtocol';
+
+/** The garbage collector frees used instances late; ending their thread frees them at once. */
+const JOBS_PER_WORKER = 50;
+
+export interface Sandbox extends PhpRunner {
+  /** Settles when the first instance is ready. Jobs may be sent earlier. */
+  ready: Promise<void>;
+  close(): void;
+}
+
+/** The PHP sandbox of both the runner page and Node. It runs jobs one at a time, in order. */
+export function createSandbox(platform: WorkerPlatform): Sandbox {
+  let worker = startPhpWorker(platform);
+  let jobCount = 0;
+  let isClosed = false;
+  let lastJob: Promise<unknown> = Promise.resolve();
+
+  function renewWorker(): void {
+    if (isClosed) return;
+    worker.terminate();
+    worker = startPhpWorker(platform);
+    jobCount = 0;
+  }
+
+  async function executeJob(job: WorkerJob): Promise<JobOutcome> {
+    try {
+      const outcome = await worker.execute(job);
+      jobCount += 1;
+      if (outcome.result.timedOut || jobCount >= JOBS_PER_WORKER) renewWorker();
+      return outcome;
+    } catch (error) {
+      renewWorker();
+      throw error;
+    }
+  }
+
+  function enqueueJob(job: WorkerJob): Promise<JobOutcome> {
+    const outcome = lastJob.then(() => executeJob(job));
+    lastJob = Promise.allSettled([outcome]);
+    return outcome;
+  }
+
+  return {
+    ready: worker.ready,
+    async run(code, options = {}) {
+      validateScript(code, options);
+      return (await enqueueJob({ ...options, mode: 'script', code })).result;
+    },
+    async request(code, request, options = {}) {
+      validateRequest(code, request);
+      return sendRequest(enqueueJob, code, request, options);
+    },
+    close() {
+      isClosed = true;
+      worker.terminate();
+    },
+  };
+}
