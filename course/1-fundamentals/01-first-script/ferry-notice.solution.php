@@ -1,0 +1,3 @@
+<?php
+echo "Next ferry\n";
+echo "Pier 4\n";

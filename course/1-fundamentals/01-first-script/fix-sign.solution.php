@@ -1,0 +1,3 @@
+<?php
+echo "Gone to lunch\n";
+echo "Back at two\n";

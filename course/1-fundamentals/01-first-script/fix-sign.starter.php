@@ -1,0 +1,3 @@
+<?php
+echo "Gone to lunch";
+echo "Back at two";

@@ -1,0 +1,4 @@
+<?php
+echo "Lunch\n";
+// echo "Lentil soup with flatbread\n";
+echo "Salad\n";

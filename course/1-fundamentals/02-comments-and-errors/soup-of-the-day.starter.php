@@ -1,0 +1,3 @@
+<?php
+echo "Lunch\n";
+echo "Lentil soup with flatbread\n";

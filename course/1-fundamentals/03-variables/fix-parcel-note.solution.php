@@ -1,0 +1,3 @@
+<?php
+echo "Hi ", $firstName, "\n";
+echo "Locker ", $locker, "\n";

@@ -1,0 +1,3 @@
+<?php
+echo "Hi ", $firstname, "\n";
+echo "Locker ", locker, "\n";

@@ -1,0 +1,4 @@
+<?php
+$savedName = $early;
+$early = $late;
+$late = $savedName;

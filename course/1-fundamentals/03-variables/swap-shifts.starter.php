@@ -1,0 +1,3 @@
+<?php
+// Swap $early and $late.
+

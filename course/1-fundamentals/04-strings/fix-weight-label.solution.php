@@ -1,0 +1,3 @@
+<?php
+echo "$product\n";
+echo "Net {$grams}g\n";

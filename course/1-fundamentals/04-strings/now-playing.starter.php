@@ -1,0 +1,3 @@
+<?php
+// Use $song and $artist.
+

@@ -1,0 +1,3 @@
+<?php
+$type = get_debug_type($reading);
+echo "Type: $type\n";

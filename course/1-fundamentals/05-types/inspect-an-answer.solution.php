@@ -1,0 +1,3 @@
+<?php
+echo get_debug_type($answer), "\n";
+var_dump($answer);

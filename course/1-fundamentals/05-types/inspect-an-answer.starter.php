@@ -1,0 +1,3 @@
+<?php
+// Inspect $answer.
+

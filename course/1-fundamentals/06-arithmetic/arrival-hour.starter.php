@@ -1,0 +1,3 @@
+<?php
+// Use $start and $hours.
+

@@ -1,0 +1,3 @@
+<?php
+$cost = $bikes * (5 + 3 * $hours);
+echo "Cost: $cost\n";

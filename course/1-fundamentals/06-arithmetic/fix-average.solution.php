@@ -1,0 +1,3 @@
+<?php
+$average = ($oral + $written) / 2;
+echo "Average: $average\n";

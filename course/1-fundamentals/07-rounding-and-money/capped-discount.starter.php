@@ -1,0 +1,3 @@
+<?php
+// $cents holds the full price.
+

@@ -1,0 +1,4 @@
+<?php
+$hours = intdiv($minutes, 60);
+$rest = $minutes % 60;
+echo "$hours h $rest min\n";

@@ -1,0 +1,3 @@
+<?php
+// Tidy the capitals in $town.
+

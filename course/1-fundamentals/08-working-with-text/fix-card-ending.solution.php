@@ -1,0 +1,4 @@
+<?php
+$card = str_replace(" ", "", $card);
+$ending = substr($card, -4);
+echo "Ends in $ending\n";

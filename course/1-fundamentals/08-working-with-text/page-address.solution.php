@@ -1,0 +1,4 @@
+<?php
+$slug = mb_strtolower(trim($title));
+$slug = str_replace(" ", "-", $slug);
+echo "/$slug\n";

@@ -1,0 +1,3 @@
+<?php
+// Build the address from $title.
+

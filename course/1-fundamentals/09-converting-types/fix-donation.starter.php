@@ -1,0 +1,3 @@
+<?php
+$cents = (int) $amount * 100;
+var_dump($cents);

@@ -1,0 +1,3 @@
+<?php
+$total = (float) $bag + (float) $box;
+echo "$total kg\n";

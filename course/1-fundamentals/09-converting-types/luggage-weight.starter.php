@@ -1,0 +1,3 @@
+<?php
+// Add the weights in $bag and $box.
+

@@ -1,0 +1,3 @@
+<?php
+// Create NIGHT and FEE first.
+

@@ -1,0 +1,3 @@
+<?php
+// Input: name, bag grams, daily grams.
+

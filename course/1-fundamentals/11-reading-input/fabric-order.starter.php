@@ -1,0 +1,3 @@
+<?php
+// Input: metres, cents per metre.
+

@@ -1,0 +1,4 @@
+<?php
+$gate = (int) fgets(STDIN);
+$city = fgets(STDIN);
+echo "$city: gate $gate\n";

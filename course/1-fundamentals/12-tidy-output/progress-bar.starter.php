@@ -1,0 +1,3 @@
+<?php
+// Input: the days done, 0 to 10.
+

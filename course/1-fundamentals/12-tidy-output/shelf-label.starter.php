@@ -1,0 +1,5 @@
+<?php
+$number = (int) fgets(STDIN);
+$name = trim(fgets(STDIN));
+$cents = (int) fgets(STDIN);
+
