@@ -1,0 +1,5 @@
+import { createHttpBackend } from '../services/backend/httpBackend';
+import { createServerAds } from '../services/serverAds';
+import { serverUrl } from './config';
+
+export const phoneAds = createServerAds(serverUrl === null ? null : createHttpBackend(serverUrl));
