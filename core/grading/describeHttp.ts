@@ -24,7 +24,10 @@ function formatJson(data: unknown): string {
 }
 
 /** Formats a step's request for the learner. The first line holds the method and path. */
-export function describeRequest({ request, newVisitor }: RequestStep): string {
+export function describeRequest({
+  request,
+  newVisitor,
+}: Pick<RequestStep, 'request' | 'newVisitor'>): string {
   const { method, path, headers, form = [], uploads = [], body } = request;
   return [
     `${method} ${path}`,

@@ -37,6 +37,9 @@ export function buildExampleSource(fence: Fence, exampleId: string): ExampleSour
   if (setup.requests && (input || output)) {
     throw new SourceError(fence.location, 'A web example takes no input or output fence.');
   }
+  if (setup.requests?.some(step => Object.keys(step.expected).length > 0)) {
+    throw new SourceError(fence.location, 'expect belongs in test cases, not in an example.');
+  }
   return {
     location: fence.location,
     outputVaries: output?.modifiers.includes('varies') ?? false,

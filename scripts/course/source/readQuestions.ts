@@ -36,6 +36,10 @@ export function getQuizId(unit: NumberedDirectory): string {
   return `${unit.id}-quiz`;
 }
 
+export function getChallengeId(unit: NumberedDirectory): string {
+  return `${unit.id}-challenge`;
+}
+
 export function readExercises(lesson: NumberedDirectory, problems: Problem[]): ExerciseSource[] {
   return readEntries(getExercisesFile(lesson), problems, (data, location): ExerciseSource => {
     const keys = validateSource(exerciseSchema, data, location);
@@ -69,7 +73,7 @@ export function readChallenge(unit: NumberedDirectory): ChallengeSource | undefi
   const file = path.join(unit.directory, 'challenge', 'challenge.yaml');
   if (!existsSync(file)) return undefined;
   const keys = readYaml(challengeSchema, file);
-  const id = `${unit.id}-challenge`;
+  const id = getChallengeId(unit);
   const fields = {
     id,
     itemId: id,
