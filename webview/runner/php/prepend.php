@@ -1,6 +1,8 @@
 <?php
 // Runs before every script, in its global scope. It must leave no variable and no live object.
 
+require __DIR__ . '/http/functions.php';
+
 if (PHP_SAPI === 'cli') {
     function readline(?string $prompt = null): string|false
     {
@@ -23,6 +25,13 @@ if (PHP_SAPI === 'cli') {
     function apache_request_headers(): array
     {
         return getallheaders();
+    }
+
+    // The WebAssembly SAPI sets these, which `php -S` does not, and leaves Basic credentials unparsed.
+    unset($_SERVER['HTTPS'], $_SERVER['argv']);
+    if (str_starts_with($_SERVER['HTTP_AUTHORIZATION'] ?? '', 'Basic ')) {
+        [$_SERVER['PHP_AUTH_USER'], $_SERVER['PHP_AUTH_PW']] =
+            explode(':', base64_decode(substr($_SERVER['HTTP_AUTHORIZATION'], strlen('Basic '))), 2) + ['', ''];
     }
 }
 

@@ -21,7 +21,7 @@ const NETWORK_FUNCTIONS = [
   'curl_pause',
   'curl_upkeep',
 ];
-/** PHP lets a script define a disabled function. php/httpFunctions.php defines these. */
+/** PHP lets a script define a disabled function. php/http/functions.php defines these. */
 const REDEFINED_FUNCTIONS = [
   'curl_init',
   'curl_copy_handle',
@@ -61,6 +61,7 @@ const settings = {
   post_max_size: `${toMegabytes(MAX_REQUEST_BODY_BYTES)}M`,
   upload_max_filesize: `${toMegabytes(MAX_UPLOAD_BYTES)}M`,
   short_open_tag: 0,
+  request_order: 'GP',
   expose_php: 0,
   'date.timezone': 'UTC',
   'opcache.enable': 0,
