@@ -232,7 +232,7 @@
     - output: 4 and 3
       correct: true
     - output: 5 and 3
-      feedback: The fraction is dropped by `intdiv()`, however large it is.
+      feedback: '`intdiv()` drops the fraction, however large it is.'
     - output: 4.75 and 3
       feedback: That is what `/` would give. `intdiv()` returns an int.
     - output: 4 and 75
@@ -271,7 +271,7 @@
     - output: old+town
       feedback: The inner call runs first, so there are no spaces left for `trim()` to remove.
     - output: +old town
-      feedback: Every match is replaced by `str_replace()`, and not only the first.
+      feedback: '`str_replace()` replaces every match, not only the first.'
   explanation: Nested calls run from the inside out. All three spaces become plus signs before `trim()` sees the text.
 
 - slug: add-then-join
@@ -357,7 +357,7 @@
     - output: 4 4
       feedback: The line that `fgets()` returns still has its new-line character.
     - output: 5 5
-      feedback: New lines are removed by `trim()`, as well as spaces.
+      feedback: '`trim()` removes new lines as well as spaces.'
     - output: 6 4
       feedback: A new line is written `\n` in code, but it is a single character.
   explanation: The line arrives as four letters and one new-line character, which `trim()` removes.
@@ -421,4 +421,4 @@
       feedback: The placeholder is replaced by the next argument.
     - text: Nothing
       feedback: There is no need for `echo` here, because `printf()` does its own printing.
-  explanation: While `printf()` prints its result, `sprintf()` only returns it.
+  explanation: '`printf()` prints its result. `sprintf()` only returns it, and nothing here prints `$row`.'

@@ -17,7 +17,7 @@
     - output: 7 7 8
       feedback: Any fraction at all, however small, sends `ceil()` up to the next whole number.
   hint: Think about where the floor and the ceiling are in a room.
-  explanation: However near 8 it is, `floor()` takes 7.9 down. `ceil()` takes 7.1 up, and `round()` sends the half away from zero.
+  explanation: '`floor()` takes 7.9 down, however near 8 it is. `ceil()` takes 7.1 up, and `round()` sends the half away from zero.'
 
 - slug: cap-the-fee
   format: blank
@@ -75,4 +75,4 @@
     - { name: Over the limit, given: $cents = 8000;, output: "Save 500\nPay 7500" }
     - { name: A free item, given: $cents = 0;, output: "Save 0\nPay 0" }
   hint: Work in steps. Find the percentage, make it whole, apply the limit, and subtract last.
-  explanation: The discount is made whole by `round()` and capped by `min()`. Subtracting that final figure means that the two printed amounts always add up to the price.
+  explanation: First `round()` makes the discount whole, then `min()` caps it. Subtracting that final figure means that the two printed amounts always add up to the price.

@@ -33,7 +33,7 @@
     $guests = (int) fgets(___);
     echo "$name, table for $guests";
   stdin: "Farah\n4\n"
-  blanks: [[trim, rtrim, mb_trim], [STDIN]]
+  blanks: [[trim, rtrim, chop, mb_trim, mb_rtrim], [STDIN]]
   output: Farah, table for 4
   hint: The name arrives with something invisible on its end. Both lines come from the same place.
   explanation: Without `trim()`, the name keeps its line ending and splits the sentence. Reading `STDIN` a second time gives the next line.

@@ -89,8 +89,8 @@
     The starter reads an item's number, name and price in cents. Print one line with:
 
     - the number as four digits, with zeros in front, then a space
-    - the name on the left of 10 columns
-    - the price divided by 100, with two decimal places, on the right of 7 columns
+    - the name, padded on the right with spaces to 10 columns
+    - the price divided by 100, with two decimal places, padded on the left to 7 columns
 
     For `42`, `Honey` and `650`:
 
