@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useDevice } from '../../services/device';
+import type { WebFrameHandle } from '../../services/webFrame';
+import { useLearnerStore } from '../../state/learnerStore';
+import type { EditorController } from './editorController';
+
+const MAX_FONT_SCALE = 1.3;
+
+export function CodeEditor({ editor }: { editor: EditorController }) {
+  const { WebFrame } = useDevice();
+  const frameRef = useRef<WebFrameHandle>(null);
+  const crashCount = useStore(editor.store, state => state.crashCount);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = useLearnerStore(state => state.profile.fontSize) * fontScale;
+
+  useEffect(() => editor.sendRequest({ type: 'setFontSize', fontSize }), [editor, fontSize]);
+
+  useEffect(() => {
+    // The system hides the keyboard without blurring the page. On iOS, a tap on a page that still
+    // has focus would not bring the keyboard back.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => editor.blur());
+    return () => subscription.remove();
+  }, [editor]);
+
+  return (
+    <View className="flex-1 bg-code-background">
+      <WebFrame
+        key={crashCount}
+        ref={frameRef}
+        page="editor"
+        accessibilityLabel="Code editor"
+        onLoad={() => editor.connectFrame(frameRef.current, fontSize)}
+        onMessage={text => editor.handleMessage(text)}
+        onCrash={() => editor.handleCrash()}
+      />
+    </View>
+  );
+}

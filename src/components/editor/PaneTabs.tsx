@@ -1,0 +1,64 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { Text } from '../ui/Text';
+
+export type PaneTab = 'custom' | 'output' | 'input' | 'page' | 'files';
+
+const MAX_FONT_SCALE = 1.3;
+
+interface PaneTabsProps {
+  tabs: { id: PaneTab; label: string }[];
+  selectedTab: PaneTab;
+  /** Shown at the trailing edge. */
+  status: string | undefined;
+  onSelect: (tab: PaneTab) => void;
+}
+
+export function PaneTabs({ tabs, selectedTab, status, onSelect }: PaneTabsProps) {
+  return (
+    <View className="h-11 flex-row items-center">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+      >
+        <View role="tablist" aria-label="Output pane" className="flex-row px-2">
+          {tabs.map(({ id, label }) => {
+            const isSelected = id === selectedTab;
+            return (
+              <Pressable
+                key={id}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onSelect(id)}
+                className="h-11 min-w-11 items-center justify-center px-2 active:opacity-60"
+              >
+                <View
+                  className={`border-b-2 pb-0.5 ${isSelected ? 'border-accent' : 'border-panel'}`}
+                >
+                  <Text
+                    variant="label"
+                    font={isSelected ? 'bold' : 'regular'}
+                    color={isSelected ? 'accent' : 'muted'}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  >
+                    {label}
+                  </Text>
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      {status ? (
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="pb-1 pl-1 pr-4"
+        >
+          {status}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { CodeEditor } from './CodeEditor';
+import { InputView } from './InputView';
+import { KeyBar } from './KeyBar';
+import { OutputView } from './OutputView';
+import { PaneTabs, type PaneTab } from './PaneTabs';
+import { COLLAPSED_PANE_HEIGHT, ResizablePane } from './ResizablePane';
+import { formatRunTime } from './runOutcome';
+import type { WorkbenchModel } from './useWorkbench';
+import { isWorkspaceEmpty, WorkspaceView } from './WorkspaceView';
+
+/** What the pane leaves for the key bar and a line or two of code. */
+const RESERVED_HEIGHT = 100;
+/** Below this height there is no room for the pane while the learner types. */
+const MIN_SPLIT_HEIGHT = 320;
+
+interface WorkbenchProps {
+  workbench: WorkbenchModel;
+  /** The screen's own first tab, which `selectTab('custom')` selects. */
+  customTab?: { label: string; status?: string; content: ReactNode };
+}
+
+/** The editor, its key bar and the output pane. It fills a parent that avoids the keyboard. */
+export function Workbench({ workbench, customTab }: WorkbenchProps) {
+  const { editor, pane, outcome, workspace, isEditing } = workbench;
+  const [height, setHeight] = useState(0);
+  const isKeyboardOpen = useKeyboardInset() > 0;
+  const isTypingInPane =
+    isKeyboardOpen && !isEditing && (pane.tab === 'input' || pane.tab === 'page');
+  const isPaneHidden = isEditing && (isKeyboardOpen || height < MIN_SPLIT_HEIGHT);
+  const runTime =
+    outcome.status === 'finished' && !workbench.canStop ? formatRunTime(outcome.result) : undefined;
+
+  const tabs: { id: PaneTab; label: string }[] = [
+    { id: 'output', label: 'Output' },
+    { id: 'input', label: 'Input' },
+  ];
+  if (customTab) tabs.unshift({ id: 'custom', label: customTab.label });
+  if (!isWorkspaceEmpty(workspace)) tabs.push({ id: 'files', label: 'Files' });
+
+  return (
+    <View
+      className="flex-1 overflow-hidden border-t border-hairline bg-code-background"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      <View className="flex-1">{workbench.isReady && <CodeEditor editor={editor} />}</View>
+      {!isTypingInPane && <KeyBar editor={editor} />}
+      <ResizablePane
+        height={isTypingInPane ? height : height * pane.heightFraction}
+        maxHeight={Math.max(height - RESERVED_HEIGHT, COLLAPSED_PANE_HEIGHT)}
+        isHidden={isPaneHidden}
+        onResize={paneHeight => pane.setHeightFraction(paneHeight / height)}
+        onToggle={pane.toggleHeight}
+        header={
+          <PaneTabs
+            tabs={tabs}
+            selectedTab={pane.tab}
+            status={pane.tab === 'custom' ? customTab?.status : runTime}
+            onSelect={workbench.selectTab}
+          />
+        }
+      >
+        <View
+          role="tabpanel"
+          aria-label={tabs.find(({ id }) => id === pane.tab)?.label}
+          className="flex-1"
+        >
+          {pane.tab === 'custom' && customTab?.content}
+          {pane.tab === 'output' && <OutputView workbench={workbench} />}
+          {pane.tab === 'input' && (
+            <InputView stdin={workbench.stdin} onChange={workbench.setStdin} />
+          )}
+          {pane.tab === 'files' && (
+            <ScrollView tabIndex={0} contentContainerClassName="px-4 pb-4 pt-1">
+              <WorkspaceView workspace={workspace} />
+            </ScrollView>
+          )}
+        </View>
+      </ResizablePane>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { explainRun } from '../../../core/help/explainRun';
+import type { ErrorHelp } from '../../../core/help/types';
+import type { RunnerError } from '../../../core/runner/runnerError';
+import type { RunResult } from '../../../core/runner/types';
+
+export interface FinishedRun {
+  status: 'finished';
+  /** The React key of its output, which therefore starts scrolled to the top. */
+  id: number;
+  result: RunResult;
+  help: ErrorHelp | null;
+}
+
+export type RunOutcome =
+  { status: 'idle' } | FinishedRun | { status: 'interrupted'; error: RunnerError };
+
+export const IDLE_OUTCOME: RunOutcome = { status: 'idle' };
+
+let nextRunId = 0;
+
+export function createFinishedRun(code: string, result: RunResult): FinishedRun {
+  return { status: 'finished', id: nextRunId++, result, help: explainRun(code, result) };
+}
+
+export function formatRunTime({ exitOk, timedOut, outputCapped, ms }: RunResult): string {
+  const duration = ms < 1000 ? `${Math.max(ms, 1)} ms` : `${(ms / 1000).toFixed(1)} s`;
+  if (timedOut || outputCapped) return `Stopped · ${duration}`;
+  return exitOk ? duration : `Failed · ${duration}`;
+}

@@ -1,0 +1,132 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { normalizeCode } from '../../../core/editor/normalizeCode';
+import { repairTypography } from '../../../core/help/typography';
+import type { HttpRequest, ScriptOptions } from '../../../core/runner/types';
+import { usePhpRunner } from '../../services/runner/runnerContext';
+import { showToast } from '../ui/Toast';
+import type { PaneTab } from './PaneTabs';
+import { useDelayedFlag } from './useDelayedFlag';
+import { useDraftEditor } from './useDraftEditor';
+import { usePaneState } from './usePaneState';
+import { useScriptRun } from './useScriptRun';
+
+/** A shorter run shows no spinner, and the second tap of a double tap does not land on Stop. */
+const STOP_DELAY_MS = 400;
+
+export interface WorkbenchOptions {
+  /** Null keeps no draft. */
+  draftKey: string | null;
+  starterCode: string;
+  /** Its `stdin` is the initial text of the Input tab. */
+  scriptOptions?: ScriptOptions;
+  /** When given, Run treats the code as a web page and starts its visit with these requests. */
+  requests?: HttpRequest[];
+  initialTab?: PaneTab;
+}
+
+export type WorkbenchModel = ReturnType<typeof useWorkbench>;
+
+/** The state behind a `Workbench`. Typing does not re-render the caller: use `readCode`. */
+export function useWorkbench({
+  draftKey,
+  starterCode,
+  scriptOptions = {},
+  initialTab = 'output',
+}: WorkbenchOptions) {
+  const runner = usePhpRunner();
+  const { editor, isReady } = useDraftEditor(draftKey, starterCode);
+  const isEditing = useStore(editor.store, state => state.isEditing);
+  const pane = usePaneState(initialTab);
+  const script = useScriptRun();
+  const [stdin, setStdin] = useState(scriptOptions.stdin ?? '');
+  const isRunPending = useRef(false);
+
+  const isRunning = script.isRunning;
+  const canStop = useDelayedFlag(isRunning, STOP_DELAY_MS);
+  const outcome = script.outcome;
+
+  function selectTab(tab: PaneTab): void {
+    editor.blur();
+    Keyboard.dismiss();
+    pane.showTab(tab);
+  }
+
+  async function runCode(): Promise<void> {
+    const code = await editor.readCode();
+    selectTab('output');
+    await script.start(code, { ...scriptOptions, stdin: normalizeCode(stdin) });
+  }
+
+  function run(): void {
+    if (isRunPending.current) return;
+    isRunPending.current = true;
+    void runCode().finally(() => {
+      isRunPending.current = false;
+    });
+  }
+
+  function stop(): void {
+    if (isRunning) runner.stop();
+  }
+
+  /** `notice` is shown beside an Undo button. */
+  function replaceCode(code: string, notice: string): void {
+    const previousCode = editor.store.getState().code;
+    if (code === previousCode) return;
+    editor.replaceCode(code);
+    clearResults();
+    showToast(notice, { label: 'Undo', onPress: () => editor.replaceCode(previousCode) });
+  }
+
+  function repairCode(): void {
+    editor.replaceCode(repairTypography(editor.store.getState().code));
+    run();
+  }
+
+  function clearResults(): void {
+    stop();
+    script.reset();
+  }
+
+  const handleDocumentChange = useEffectEvent(clearResults);
+  useEffect(
+    () =>
+      editor.store.subscribe((state, previousState) => {
+        if (state.documentId !== previousState.documentId) handleDocumentChange();
+      }),
+    [editor],
+  );
+
+  // A script left running would hold up the next screen's first run.
+  const handleUnmount = useEffectEvent(stop);
+  useEffect(() => () => handleUnmount(), []);
+
+  useEffect(() => {
+    const line = outcome.status === 'finished' ? outcome.help?.line : null;
+    editor.sendRequest({ type: 'markLine', line: line ?? null });
+  }, [editor, outcome]);
+
+  return {
+    editor,
+    pane,
+    outcome,
+    stdin,
+    workspace: scriptOptions.workspace ?? {},
+    isReady,
+    isEditing,
+    isRunning,
+    canStop,
+    run,
+    stop,
+    setStdin,
+    selectTab,
+    replaceCode,
+    repairCode,
+    readCode: () => editor.readCode(),
+    reset: () => replaceCode(starterCode, 'Code reset'),
+    markLine: (line: number | null) => editor.sendRequest({ type: 'markLine', line }),
+    goToLine: (line: number) => editor.sendRequestWithFocus({ type: 'goToLine', line }),
+  };
+}
