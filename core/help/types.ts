@@ -1,3 +1,7 @@
+import type { Diagnostic } from './diagnostics';
+import type { LessonId } from './lessonIds';
+import type { Source } from './source';
+
 export interface ErrorHelp {
   /** The line of the learner's code to fix, or null when the cause is not on one of its lines. */
   line: number | null;
@@ -10,92 +14,39 @@ export interface ErrorHelp {
   repairedCode?: string;
 }
 
-/** The lessons that error help links to. */
-export const LESSON_IDS = [
-  'first-script',
-  'comments-and-errors',
-  'variables',
-  'strings',
-  'types',
-  'arithmetic',
-  'rounding-and-money',
-  'working-with-text',
-  'converting-types',
-  'constants',
-  'reading-input',
-  'tidy-output',
-  'comparing-values',
-  'making-decisions',
-  'combining-conditions',
-  'truthy-and-falsy',
-  'choosing-a-value',
-  'checking-input',
-  'switch',
-  'match',
-  'while-loops',
-  'for-loops',
-  'reading-every-line',
-  'steering-loops',
-  'own-functions',
-  'clear-signatures',
-  'scope-and-references',
-  'lists',
-  'keys-and-values',
-  'rows-of-data',
-  'array-toolbox',
-  'functions-as-values',
-  'transforming-lists',
-  'sorting',
-  'text-patterns',
-  'recursion',
-  'request-and-response',
-  'safe-html',
-  'layouts',
-  'query-strings',
-  'forms',
-  'validation',
-  'routes-and-redirects',
-  'cookies',
-  'sessions',
-  'csrf-tokens',
-  'signing-in',
-  'uploads',
-  'using-objects',
-  'exceptions',
-  'first-table',
-  'adding-rows',
-  'reading-rows',
-  'search-sort-page',
-  'changing-rows',
-  'related-tables',
-  'reports',
-  'transactions',
-  'migrations-and-indexes',
-  'mysql-and-old-code',
-  'files-and-streams',
-  'csv',
-  'json',
-  'xml-feeds',
-  'dates',
-  'settings-and-logs',
-  'building-an-api',
-  'protecting-an-api',
-  'calling-an-api',
-  'unreliable-apis',
-  'webhooks',
-  'mail-and-jobs',
-  'own-classes',
-  'guarding-state',
-  'static-and-enums',
-  'interfaces',
-  'inheritance',
-  'traits-and-magic',
-  'namespaces-and-composer',
-  'generators',
-  'attributes',
-  'testing',
-  'upgrading',
-  'going-live',
-] as const;
+export type TemplateValues = Record<string, string | undefined>;
 
-export type LessonId = (typeof LESSON_IDS)[number];
+/** `title` and `text` may hold `{name}` placeholders, filled from `TemplateValues`. */
+export interface HelpTemplate {
+  title: string;
+  text: string;
+  lessonId: LessonId | null;
+}
+
+export interface RuleContext {
+  /** The learner's script, which is not always the file that `diagnostic` names. */
+  source: Source;
+  diagnostic: Diagnostic;
+  /** The line of `source` that PHP reported, or 0 for a diagnostic in another file. */
+  line: number;
+  /** The named groups of the rule's patterns. */
+  values: TemplateValues;
+}
+
+export interface Finding {
+  /** The line to fix, where it differs from the reported one. */
+  line?: number;
+  /** The name that the learner probably meant. */
+  suggestion?: string;
+  values?: TemplateValues;
+}
+
+/** Besides the named groups, a rule's template can use `{line}` and `{reportedLine}`. */
+export interface HelpRule extends HelpTemplate {
+  /** Must match PHP's message. A rule without it applies to every message. */
+  message?: RegExp;
+  /** Must match the reported line, with comments and the contents of strings removed. */
+  code?: RegExp;
+  /** Examines the source. Returns null when the rule does not apply. */
+  inspect?: (context: RuleContext) => Finding | null;
+}

@@ -1,7 +1,7 @@
 // Each list is ordered with the most commonly used name first. Completions and near-name
 // suggestions break ties by that order.
 
-function splitNames(names: string): readonly string[] {
+export function splitNames(names: string): readonly string[] {
   return names.trim().split(/\s+/);
 }
 

@@ -56,31 +56,33 @@ const QUOTE_MODES: Record<string, StringMode> = {
   '`': { kind: 'string', terminator: /`/y, isTemplate: true, hasEscapes: true },
 };
 
-class Tokenizer {
-  private readonly tokens: PhpToken[] = [];
+/** Reads tokens on demand. Lines count from `startOffset`. Most callers use `tokenizePhp`. */
+export class PhpTokenizer {
+  private readonly pendingTokens: PhpToken[] = [];
   /** The open strings and `{$...}` interpolations, innermost last. */
   private readonly modes: (StringMode | InterpolationMode)[] = [];
   private readonly code: string;
   private isInPhp: boolean;
-  private offset = 0;
+  private offset: number;
   private line = 1;
   private stringStart = 0;
   /** Text of the last token that is neither whitespace nor a comment. */
   private previousText = '';
 
-  constructor(code: string, startInPhp: boolean) {
+  constructor(code: string, startInPhp: boolean, startOffset = 0) {
     this.code = code;
+    this.offset = startOffset;
     this.isInPhp = startInPhp;
   }
 
-  readTokens(): PhpToken[] {
+  *readTokens(): Generator<PhpToken> {
     while (this.offset < this.code.length) {
       const mode = this.modes[this.modes.length - 1];
       if (!this.isInPhp) this.readHtml();
       else if (mode?.kind === 'string') this.readStringPart(mode, this.offset);
       else this.readCode(mode);
+      yield* this.pendingTokens.splice(0);
     }
-    return this.tokens;
   }
 
   private matchAt(pattern: RegExp, offset = this.offset): RegExpExecArray | null {
@@ -92,7 +94,7 @@ class Tokenizer {
     if (text === '') return;
     const token: PhpToken = { kind, text, start: this.offset, line: this.line };
     if (this.modes.length > 0) token.stringStart = this.stringStart;
-    this.tokens.push(token);
+    this.pendingTokens.push(token);
     if (kind !== 'whitespace' && kind !== 'comment') this.previousText = text;
     for (const end = this.offset + text.length; this.offset < end; this.offset++) {
       const character = this.code[this.offset];
@@ -235,5 +237,5 @@ function createHeredocMode([, quote, label]: RegExpExecArray): StringMode {
  * three tokens, and a qualified name is one.
  */
 export function tokenizePhp(code: string, options: TokenizeOptions = {}): PhpToken[] {
-  return new Tokenizer(code, options.startInPhp ?? false).readTokens();
+  return Array.from(new PhpTokenizer(code, options.startInPhp ?? false).readTokens());
 }

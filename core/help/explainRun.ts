@@ -1,0 +1,30 @@
+import type { RunResult } from '../runner/types';
+import { parseDiagnostics } from './diagnostics';
+import { explainDiagnostic } from './explainDiagnostic';
+import { explainLimit } from './explainLimit';
+import { explainOpenTag } from './explainOpenTag';
+import { explainTypography } from './explainTypography';
+import { parseSource } from './source';
+import type { ErrorHelp } from './types';
+
+export type { ErrorHelp };
+
+/** Explains in plain words what went wrong when `code` gave `result`. Returns null for sound code. */
+export function explainRun(code: string, result: RunResult): ErrorHelp | null {
+  const normalizedCode = code.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const typographyHelp = explainTypography(normalizedCode);
+  if (typographyHelp) return typographyHelp;
+
+  // Later diagnostics tend to follow from the first. A deprecation causes none, so it ranks last.
+  const source = parseSource(normalizedCode);
+  const diagnostics = parseDiagnostics(result);
+  const firstProblem = diagnostics.find(({ level }) => level !== 'Deprecated');
+  if (firstProblem) return explainDiagnostic(source, firstProblem);
+
+  const [deprecation] = diagnostics;
+  return (
+    explainLimit(source, result) ??
+    explainOpenTag(source, result.stdout) ??
+    (deprecation ? explainDiagnostic(source, deprecation) : null)
+  );
+}

@@ -1,0 +1,77 @@
+import { getLineTokens, type CodeToken } from '../source';
+import type { Finding, RuleContext } from '../types';
+
+const VALID_TOKEN_AFTER_STRING =
+  /^(?:[;,.)\]}:?+]|\?>|=>|[=!]==?|&&|\|\||\?\?|\|>|and|or|xor|as)$/i;
+const CODE_BEFORE_STRING = /(?:[(=.,[?]|=>|\b(?:echo|print|return|case)) ?["']$/;
+
+function isQuotedString(token: CodeToken): boolean {
+  return token.kind === 'string' && !token.text.startsWith('<<<');
+}
+
+/** Whether the closing quote of `token` is directly followed by a word, as in `'It's'`. */
+function touchesNextWord({ start, text, next }: CodeToken): boolean {
+  return next?.start === start + text.length && /^[\w\\\u0080-\uffff]/.test(next.text);
+}
+
+/** Whether `token` is a string that ends at the end of the file or at another's opening quote. */
+function isUnterminatedString(token: CodeToken): boolean {
+  if (!isQuotedString(token)) return false;
+  const { text, next } = token;
+  if (!next) return text.length === 1 || !text.endsWith(text.charAt(0));
+  if (token.line === token.endLine) return false;
+  const hasInvalidNext = next.line === token.endLine && !VALID_TOKEN_AFTER_STRING.test(next.text);
+  return hasInvalidNext || CODE_BEFORE_STRING.test(text.slice(-12));
+}
+
+/** Whether `tokens` has a string that PHP cannot parse: unterminated, or touching a word. */
+export function hasMalformedString(tokens: CodeToken[]): boolean {
+  return tokens.some(token => {
+    if (!isQuotedString(token)) return false;
+    if (!token.next) return isUnterminatedString(token);
+    return ['name', 'number', 'variable', 'string'].includes(token.next.kind);
+  });
+}
+
+/** Finds the first of the consecutive unterminated strings that reach the reported line. */
+export function findMissingQuote({ source, line }: RuleContext): Finding | null {
+  let firstString: CodeToken | undefined;
+  for (const token of source.tokens.filter(isUnterminatedString).reverse()) {
+    const targetLine = firstString?.line ?? line;
+    if (token.line <= targetLine && targetLine <= (token.next?.endLine ?? token.endLine)) {
+      firstString = token;
+    }
+  }
+  if (!firstString) return null;
+  return { line: firstString.line, values: { quote: firstString.text.charAt(0) } };
+}
+
+/** Finds a string whose closing quote is escaped by mistake, as in `'C:\'`. */
+export function findEscapedClosingQuote(context: RuleContext): Finding | null {
+  const finding = findMissingQuote(context);
+  const lineText = context.source.lines[(finding?.line ?? 0) - 1] ?? '';
+  return /\\["']\)?;$/.test(lineText.trimEnd()) ? finding : null;
+}
+
+/** Finds an apostrophe or quotation that ends its string early, as in `'It's'` or `"a "b" c"`. */
+export function findUnescapedQuote({ source, line }: RuleContext): Finding | null {
+  const strings = getLineTokens(source, line).filter(isQuotedString);
+  if (strings.some(token => token.line < line && isUnterminatedString(token))) return null;
+  const areQuotesPaired = !strings.some(isUnterminatedString);
+  const token = strings.find(candidate => {
+    const { text, next } = candidate;
+    const isApostrophe =
+      /\w'/.test(text.slice(-2)) && touchesNextWord(candidate) && next?.text !== 'as';
+    const isHtmlAttribute =
+      /\w=["']/.test(text.slice(-3)) && /<\w/.test(text) && next?.text !== '.';
+    return isApostrophe || (areQuotesPaired && (isHtmlAttribute || touchesNextWord(candidate)));
+  });
+  return token ? { values: { quote: token.text.charAt(0) } } : null;
+}
+
+export function findUnclosedHeredoc({ source, line }: RuleContext): Finding | null {
+  const token = source.tokens[source.tokens.length - 1];
+  const label = /^<<<[ \t]*["']?(\w+)/.exec(token?.text ?? '')?.[1];
+  if (!token || !label || line < token.line || token.text.endsWith(label)) return null;
+  return { line: token.line, values: { label } };
+}
