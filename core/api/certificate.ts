@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { contentVersionSchema, printedNameSchema } from '../records';
+import { getProgressKey, type SyncRecord } from '../sync/syncRecord';
 
 export const certificateRequestSchema = v.object({
   printedName: printedNameSchema,
@@ -17,4 +18,18 @@ export function formatSerial(randomBytes: Uint8Array): string {
     SERIAL_ALPHABET.charAt(byte % SERIAL_ALPHABET.length),
   ).join('');
   return `TL-${symbols.slice(0, 4)}-${symbols.slice(4, 8)}-${symbols.slice(8)}`;
+}
+
+/** The part of a course pack that a backend needs to check completion. */
+export const courseOutlineSchema = v.object({
+  contentVersion: contentVersionSchema,
+  units: v.array(v.object({ itemIds: v.array(v.string()) })),
+});
+export type CourseOutline = v.InferOutput<typeof courseOutlineSchema>;
+
+export function areItemsDone(records: ReadonlyMap<string, SyncRecord>, itemIds: string[]): boolean {
+  return itemIds.every(itemId => {
+    const record = records.get(getProgressKey(itemId));
+    return record?.kind === 'progress' && record.value.status === 'done';
+  });
 }

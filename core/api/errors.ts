@@ -3,7 +3,10 @@ import * as v from 'valibot';
 /** Every error code of the API, with its HTTP status and the text that a learner reads. */
 export const API_ERRORS = {
   invalid_request: { status: 400, message: 'The server could not understand that request.' },
-  wrong_code: { status: 400, message: 'That code is not right. Check the email and try again.' },
+  wrong_code: {
+    status: 400,
+    message: 'That code is not right. Check the newest email and try again.',
+  },
   unauthorized: { status: 401, message: 'You have been signed out. Please sign in again.' },
   no_account: { status: 404, message: 'There is no account for this email address.' },
   not_found: { status: 404, message: 'The server has nothing at this address.' },
@@ -43,4 +46,12 @@ export function getErrorMessage(code: ApiErrorCode, retryAfterSeconds?: number):
   if (retryAfterSeconds === undefined) return API_ERRORS[code].message;
   const minutes = Math.ceil(retryAfterSeconds / 60);
   return `Too many requests. Please try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`;
+}
+
+const MAX_ISSUE_LENGTH = 200;
+
+/** Names the field and its fault. The text is truncated, since valibot quotes the received value. */
+export function describeIssue(issue: v.BaseIssue<unknown>): string {
+  const path = v.getDotPath(issue);
+  return (path ? `${path}: ${issue.message}` : issue.message).slice(0, MAX_ISSUE_LENGTH);
 }

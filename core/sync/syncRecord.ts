@@ -9,13 +9,17 @@ export const syncRecordSchema = v.variant('kind', [
 ]);
 export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
 
+export function getProgressKey(itemId: string): string {
+  return `progress:${itemId}`;
+}
+
 /** Returns `profile`, `progress:<itemId>` or `snippet:<id>`, which is unique within an account. */
 export function getRecordKey(record: SyncRecord): string {
   switch (record.kind) {
     case 'profile':
       return 'profile';
     case 'progress':
-      return `progress:${record.value.itemId}`;
+      return getProgressKey(record.value.itemId);
     case 'snippet':
       return `snippet:${record.value.id}`;
   }

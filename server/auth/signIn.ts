@@ -1,0 +1,55 @@
+import type { Challenge, Session, SignInRequest } from '../../core/api/auth';
+import { findAccount, findOrCreateAccount } from '../account/accounts';
+import type { ServerContext } from '../context';
+import { runTransaction } from '../database/pool';
+import { ApiError } from '../http/apiError';
+import { composeCodeMail, type CodePurpose } from '../mail/codeMail';
+import { MailError } from '../mail/mailer';
+import { consumeRateLimit, refundRateLimit } from '../rateLimits/counters';
+import { getCodesPerIpLimit, getMailsPerAddressLimit } from '../rateLimits/limits';
+import { createChallenge, deleteChallenge, verifyCode } from './challenges';
+import { issueToken } from './tokens';
+
+/** Mails a code without looking for an account, so the reply cannot reveal whether one exists. */
+export async function sendCode(
+  { pool, settings, mailer }: ServerContext,
+  { email, ip, purpose }: { email: string; ip: string; purpose: CodePurpose },
+): Promise<Challenge> {
+  const addressLimit = getMailsPerAddressLimit(settings, email);
+  await consumeRateLimit(pool, getCodesPerIpLimit(settings, ip));
+  await consumeRateLimit(pool, addressLimit);
+
+  const { challengeId, code } = await createChallenge(pool, settings.AUTH_SECRET, email);
+  try {
+    await mailer.sendMail(composeCodeMail(email, code, purpose));
+  } catch (cause) {
+    // Retries during a mail outage must not lock the address out once it ends.
+    await refundRateLimit(pool, addressLimit);
+    await deleteChallenge(pool, challengeId);
+    const isRejected = cause instanceof MailError && cause.isRecipientRejected;
+    throw new ApiError(isRejected ? 'address_rejected' : 'mail_unavailable', { cause });
+  }
+  return { challengeId };
+}
+
+/** Exchanges a code for a token. Only issuing the token spends the code. */
+export async function createSession(
+  { pool, settings }: ServerContext,
+  request: SignInRequest,
+): Promise<Session> {
+  const outcome = await runTransaction(pool, async client => {
+    const verification = await verifyCode(client, settings.AUTH_SECRET, request);
+    if ('error' in verification) return new ApiError(verification.error);
+
+    const account = request.create
+      ? await findOrCreateAccount(client, verification.email)
+      : await findAccount(client, verification.email);
+    if (!account) return new ApiError('no_account');
+
+    await deleteChallenge(client, request.challengeId);
+    return { token: await issueToken(client, account.id), account };
+  });
+  // Thrown only after the commit, so that a failed attempt stays counted.
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,23 @@
+import type { FastifyServerOptions } from 'fastify';
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/**
+ * Logs an allowlist of fields. Fastify's defaults include the client's IP address and the query
+ * string, and an error from pg has row values among its properties.
+ */
+export function createLoggerOptions(
+  level: string,
+  stream?: LogStream,
+): FastifyServerOptions['logger'] {
+  return {
+    level,
+    stream,
+    serializers: {
+      req: request => ({ method: request.method, route: request.routeOptions.url }),
+      err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
+    },
+  };
+}
