@@ -17,6 +17,7 @@ function isCaseInsensitive(token: PhpToken, previous?: PhpToken, next?: PhpToken
   return (
     CASE_INSENSITIVE_NAME.test(token.text) ||
     CLASS_NAME_PREFIX.test(previous?.text ?? '') ||
+    next?.kind === 'variable' ||
     next?.text === '(' ||
     next?.text === '::'
   );

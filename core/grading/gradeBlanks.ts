@@ -28,23 +28,25 @@ function normalizeSql(stringToken: string): string {
   return sqlTokens.map(text => (/^[':]/.test(text) ? text : text.toLowerCase())).join(' ');
 }
 
-function isEquivalentToken(
-  expected: ComparableToken,
-  actual: ComparableToken | undefined,
-): boolean {
-  if (expected.kind !== actual?.kind) return false;
-  return expected.kind === 'string' && SQL_STRING.test(expected.text)
-    ? normalizeSql(expected.text) === normalizeSql(actual.text)
-    : isSameToken(expected, actual);
+/** True for a string that opens an SQL statement, and for one that is concatenated to it. */
+function isSqlString(tokens: ComparableToken[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.kind !== 'string') return false;
+  if (SQL_STRING.test(token.text)) return true;
+  return tokens[index - 1]?.text === '.' && isSqlString(tokens, index - 2);
 }
 
 function isEquivalentCode(expectedCode: string, actualCode: string): boolean {
   const expectedTokens = listComparableTokens(expectedCode);
   const actualTokens = listComparableTokens(actualCode);
-  return (
-    expectedTokens.length === actualTokens.length &&
-    expectedTokens.every((token, index) => isEquivalentToken(token, actualTokens[index]))
-  );
+  if (expectedTokens.length !== actualTokens.length) return false;
+  return expectedTokens.every((expected, index) => {
+    const actual = actualTokens[index];
+    if (expected.kind !== actual?.kind) return false;
+    return isSqlString(expectedTokens, index)
+      ? normalizeSql(expected.text) === normalizeSql(actual.text)
+      : isSameToken(expected, actual);
+  });
 }
 
 /**

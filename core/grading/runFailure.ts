@@ -2,11 +2,12 @@ import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../runner/limits';
 import type { RunResult } from '../runner/types';
 
 const FATAL_ERROR = /\b(Fatal|Parse) error: /;
+const UNCAUGHT_EXCEPTION = /^ {2}thrown in .* on line \d+$/m;
 const WARNING = /\b(Warning|Notice|Deprecated): .* on line \d+/;
 
 /** `exitOk` alone cannot tell a fatal error from a deliberate `exit(1)`. */
-export function hasFatalError(result: RunResult): boolean {
-  return !result.exitOk && FATAL_ERROR.test(result.stderr);
+export function hasFatalError({ exitOk, stderr }: RunResult): boolean {
+  return UNCAUGHT_EXCEPTION.test(stderr) || (!exitOk && FATAL_ERROR.test(stderr));
 }
 
 /** Lines that the script itself logs to stderr are not warnings. */
