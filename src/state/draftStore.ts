@@ -34,3 +34,9 @@ export function clearDraft(key: string): void {
   useDraftStore.setState({ drafts });
   getRowStore().writeRow(DRAFT_PREFIX + key, null);
 }
+
+/** A key that ends in `:source` names where a draft came from and holds no unsaved code. */
+export function countDrafts(): number {
+  return Object.keys(useDraftStore.getState().drafts).filter(key => !key.endsWith(':source'))
+    .length;
+}

@@ -27,6 +27,8 @@ interface LocalFields {
   hasStarted: boolean;
   /** The owner of the local data. It stays set after a 401; see useSessionStatus. */
   account: Account | null;
+  /** Whether the learner has been taken to sign-in since the session expired. */
+  hasSeenSignInPrompt: boolean;
   certificate: Certificate | null;
   /** Null for a guest, and until the first sync after a sign-in, which sends every record. */
   syncQueue: SyncQueue | null;
@@ -49,6 +51,7 @@ export interface LearnerState extends LocalFields {
 export const useLearnerStore = create<LearnerState>(() => ({
   hasStarted: false,
   account: null,
+  hasSeenSignInPrompt: false,
   certificate: null,
   syncQueue: null,
   lastStudiedAt: null,

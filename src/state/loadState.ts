@@ -3,7 +3,6 @@ import {
   accountSchema,
   certificateSchema,
   contentVersionSchema,
-  DEFAULT_PROFILE,
   profileSchema,
   progressSchema,
 } from '../../core/records';
@@ -12,41 +11,30 @@ import { applyContentUpdate } from './applyContentUpdate';
 import { startDeferredLoad } from './deferredLoad';
 import { deviceSettingsSchema, useDeviceStore } from './deviceStore';
 import { syncQueueSchema, useLearnerStore, type LearnerState } from './learnerStore';
-import { DEVICE_ROW_KEY, PROFILE_ROW_KEY, PROGRESS_PREFIX } from './storage/rowKeys';
+import { DEVICE_ROW_KEY, PROGRESS_PREFIX } from './storage/rowKeys';
 import { openRowStore, type RowStore } from './storage/rowStore';
 import { resetCursor } from './sync/syncQueue';
 
 async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<LearnerState> {
-  const [
-    progress,
-    profile,
-    hasStarted,
-    account,
-    certificate,
-    syncQueue,
-    lastStudiedAt,
-    contentVersion,
-  ] = await Promise.all([
+  const [rows, progress] = await Promise.all([
+    rowStore.readRows({
+      profile: profileSchema,
+      hasStarted: v.boolean(),
+      account: accountSchema,
+      hasSeenSignInPrompt: v.boolean(),
+      certificate: certificateSchema,
+      syncQueue: syncQueueSchema,
+      lastStudiedAt: v.number(),
+      contentVersion: contentVersionSchema,
+    }),
     rowStore.readCollection(keys, PROGRESS_PREFIX, progressSchema),
-    rowStore.readRow(PROFILE_ROW_KEY, profileSchema),
-    rowStore.readRow('hasStarted', v.boolean()),
-    rowStore.readRow('account', accountSchema),
-    rowStore.readRow('certificate', certificateSchema),
-    rowStore.readRow('syncQueue', syncQueueSchema),
-    rowStore.readRow('lastStudiedAt', v.number()),
-    rowStore.readRow('contentVersion', contentVersionSchema),
   ]);
   return {
-    hasStarted: hasStarted ?? (account !== null || Object.keys(progress).length > 0),
-    account,
-    certificate,
-    syncQueue,
-    lastStudiedAt,
-    contentVersion,
+    ...useLearnerStore.getInitialState(),
+    // The fallback for an unreadable `hasStarted` row.
+    hasStarted: rows.account !== undefined || Object.keys(progress).length > 0,
+    ...rows,
     progress,
-    profile: profile ?? DEFAULT_PROFILE,
-    snippets: {},
-    areSnippetsLoaded: false,
   };
 }
 
@@ -57,11 +45,11 @@ async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<Lea
 export async function loadState(storage: KeyValueStorage): Promise<void> {
   const rowStore = openRowStore(storage);
   const keys = await storage.getAllKeys();
-  const [learnerState, deviceSettings] = await Promise.all([
+  const [learnerState, { device }] = await Promise.all([
     readLearnerState(rowStore, keys),
-    rowStore.readRow(DEVICE_ROW_KEY, deviceSettingsSchema),
+    rowStore.readRows({ [DEVICE_ROW_KEY]: deviceSettingsSchema }),
   ]);
-  useDeviceStore.setState(deviceSettings ?? useDeviceStore.getInitialState());
+  useDeviceStore.setState(device ?? useDeviceStore.getInitialState());
   useLearnerStore.setState(learnerState);
   // A pull from the start restores an unreadable record from the account.
   if (rowStore.setUnreadableRowsAside() > 0) resetCursor();

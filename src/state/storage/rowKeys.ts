@@ -3,7 +3,6 @@ export const DEVICE_ROW_KEY = 'device';
 export const DRAFT_PREFIX = 'draft:';
 
 /** A synced record is stored under its getRecordKey. */
-export const PROFILE_ROW_KEY = 'profile';
 export const PROGRESS_PREFIX = 'progress:';
 export const SNIPPET_PREFIX = 'snippet:';
 

@@ -47,10 +47,17 @@ export class RowStore {
     this.storage = storage;
   }
 
-  /** Resolves to null when the row is missing or does not match `schema`. */
-  async readRow<Data>(key: string, schema: RowSchema<Data>): Promise<Data | null> {
-    const texts = await this.storage.getMany([key]);
-    return this.parseRow(key, texts[key] ?? null, schema);
+  /** Reads one row for each key of `schemas`, omitting those that are missing or unreadable. */
+  async readRows<Rows>(schemas: { [Key in keyof Rows]: RowSchema<Rows[Key]> }): Promise<
+    Partial<Rows>
+  > {
+    const texts = await this.storage.getMany(Object.keys(schemas));
+    const rows: Partial<Rows> = {};
+    for (const key in schemas) {
+      const data = this.parseRow(key, texts[key] ?? null, schemas[key]);
+      if (data !== null) rows[key] = data;
+    }
+    return rows;
   }
 
   /** Reads those of `allKeys` that start with `prefix`, indexed by the rest of the key. */
