@@ -5,6 +5,7 @@ import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../../../core/runner/limits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRunnerStatus } from '../../services/runner/runnerContext';
 import { useTheme } from '../../theme/theme';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ErrorHelpCard } from './ErrorHelpCard';
@@ -23,6 +24,17 @@ function renderChunk({ item: chunk }: { item: string }) {
   );
 }
 
+function LimitNote({ text }: { text: string }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name="warning" size={18} color="warning" weight="fill" />
+      <Text variant="label" font="bold" color="warning" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** Problems come first, so that long output cannot push them out of view. */
 function FinishedOutput({
   run: { result, help },
@@ -38,20 +50,8 @@ function FinishedOutput({
 
   const problems = (
     <View className="gap-2.5 pb-1">
-      {timedOut && (
-        <Notice
-          tone="warning"
-          title={`Stopped after ${TIME_LIMIT_MS / 1000} s`}
-          message="That is the longest a script can run here."
-        />
-      )}
-      {outputCapped && (
-        <Notice
-          tone="warning"
-          title={`Output stopped at ${MAX_OUTPUT_BYTES / 1024} KB`}
-          message="That is the most a script can print here."
-        />
-      )}
+      {timedOut && <LimitNote text={`Stopped after ${TIME_LIMIT_MS / 1000} s`} />}
+      {outputCapped && <LimitNote text={`Output stopped at ${MAX_OUTPUT_BYTES / 1024} KB`} />}
       <ErrorHelpCard
         help={help}
         stderr={stderr}

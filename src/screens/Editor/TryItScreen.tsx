@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { findExample } from '../../../core/course/examples';
 import { RunButton } from '../../components/editor/RunButton';
 import { useWorkbench } from '../../components/editor/useWorkbench';
@@ -9,14 +10,18 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { course } from '../../services/course';
+import { getDraft, useDraftStore } from '../../state/draftStore';
 import { SaveSnippetSheet } from '../Snippets/SaveSnippetSheet';
 
 const WORKSPACE_NOTE = 'A snippet keeps the code only, without this example’s files and database.';
 
 export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
   const { lesson, example } = findExample(course, route.params.exampleId);
+  const draftKey = `example:${example.id}`;
+  const [hadDraft] = useState(() => getDraft(draftKey) !== null);
+  const hasDraft = useDraftStore(state => draftKey in state.drafts);
   const workbench = useWorkbench({
-    draftKey: `example:${example.id}`,
+    draftKey,
     starterCode: example.code,
     scriptOptions: { stdin: example.stdin, workspace: example.workspace },
   });
@@ -34,6 +39,13 @@ export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
         <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
         <RunButton workbench={workbench} />
       </ScreenHeader>
+      {hadDraft && hasDraft && (
+        <View className="bg-code-panel px-4 py-1">
+          <Text variant="caption" color="codeText">
+            Your edits are kept. Reset restores the example.
+          </Text>
+        </View>
+      )}
       <Workbench workbench={workbench} />
       {codeToSave !== null && (
         <SaveSnippetSheet
