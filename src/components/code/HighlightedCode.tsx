@@ -4,17 +4,36 @@ import { Text } from '../ui/Text';
 import { CodeScroll } from './CodeWindow';
 import { highlightCode } from './highlight';
 
+interface HighlightedCodeProps {
+  code: string;
+  language?: string;
+  hasLineNumbers?: boolean;
+}
+
 export const HighlightedCode = memo(function HighlightedCode({
   code,
   language = 'php',
-}: {
-  code: string;
-  language?: string;
-}) {
+  hasLineNumbers,
+}: HighlightedCodeProps) {
+  const trimmedCode = code.trimEnd();
   return (
     <CodeScroll>
+      {hasLineNumbers && (
+        <Text
+          aria-hidden
+          variant="code"
+          color="codeMuted"
+          className="-ml-1.5 mr-2 min-w-3 text-right"
+          style={{ fontSize: 10 }}
+        >
+          {trimmedCode
+            .split('\n')
+            .map((_, index) => index + 1)
+            .join('\n')}
+        </Text>
+      )}
       <Text variant="code" color="codeText">
-        {highlightCode(code.trimEnd(), language).map(({ text, color }, index) => (
+        {highlightCode(trimmedCode, language).map(({ text, color }, index) => (
           <Span key={index} style={{ color }}>
             {text}
           </Span>
