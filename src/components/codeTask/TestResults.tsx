@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { explainRun } from '../../../core/help/explainRun';
+import { useRunnerStatus } from '../../services/runner/runnerContext';
+import { ErrorHelpCard } from '../editor/ErrorHelpCard';
+import { Markdown } from '../markdown/Markdown';
+import { Notice } from '../ui/Notice';
+import { CaseCard } from './CaseCard';
+import type { CodeTask } from './useCodeTask';
+
+export function TestResults({
+  task,
+  onGoToLine,
+}: {
+  task: CodeTask;
+  onGoToLine: (line: number) => void;
+}) {
+  const { code, testCases, caseResults, grade, isGrading, runnerMessage } = task;
+  const isPhpStarting = useRunnerStatus() === 'starting';
+  const firstFailure = caseResults.find(({ status }) => status === 'failed');
+  const failedRun = firstFailure?.result;
+  const featuredCase = grade || isGrading ? firstFailure?.testCase : testCases[0];
+  return (
+    <>
+      {isGrading && isPhpStarting && (
+        <Notice tone="info" message="Starting PHP. Your tests run next." />
+      )}
+      {runnerMessage ? <Notice tone="warning" message={runnerMessage} /> : null}
+      {failedRun && (
+        <ErrorHelpCard
+          help={explainRun(code, failedRun)}
+          stderr={failedRun.stderr}
+          onGoToLine={onGoToLine}
+          onRepair={task.repairAndRunTests}
+        />
+      )}
+      {grade?.ruleMessages.map(message => (
+        <View key={message} className="rounded-lg bg-warning-tint p-3">
+          <Markdown text={`**The task asks for more.** ${message}`} variant="label" />
+        </View>
+      ))}
+      {testCases.map((testCase, index) => (
+        <CaseCard
+          key={testCase.id}
+          testCase={testCase}
+          result={caseResults[index]}
+          isFeatured={testCase === featuredCase}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import type { CodeQuestion, ExerciseItem } from '../../../core/course/types';
+import { CodeTaskFooter } from '../../components/codeTask/CodeTaskFooter';
+import { TestResults } from '../../components/codeTask/TestResults';
+import { useCodeTask } from '../../components/codeTask/useCodeTask';
+import { ItemHeader } from '../../components/course/ItemHeader';
+import { Workbench } from '../../components/editor/Workbench';
+import { Markdown } from '../../components/markdown/Markdown';
+import { VerdictHeading } from '../../components/question/VerdictPanel';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { PresetVariables, TaskPanel } from './TaskPanel';
+
+export function CodeExercise({
+  exercise,
+  question,
+}: {
+  exercise: ExerciseItem;
+  question: CodeQuestion;
+}) {
+  const task = useCodeTask(exercise, question);
+  const { workbench, grade, isTyping } = task;
+  const [isTaskFolded, setIsTaskFolded] = useState(false);
+  // The task and the output pane take turns, so that the editor keeps its room.
+  const isTaskExpanded = !isTaskFolded && !isTyping && !workbench.pane.isOpen;
+  const setupCode = task.testCases[0]?.setupCode;
+
+  function toggleTask() {
+    setIsTaskFolded(isTaskExpanded);
+    workbench.pane.setHeightFraction(0);
+    workbench.editor.blur();
+  }
+
+  function checkCode() {
+    workbench.selectTab('custom');
+    task.runTests();
+  }
+
+  const tests = (
+    <ScrollView
+      key={task.attemptCount}
+      tabIndex={0}
+      contentContainerClassName="gap-2.5 px-4 pb-4 pt-1"
+    >
+      {grade?.passed === false && <VerdictHeading verdict="incorrect" />}
+      <TestResults task={task} onGoToLine={workbench.goToLine} />
+      {grade?.passed === false && <Markdown text={`**Hint.** ${question.hint}`} variant="label" />}
+    </ScrollView>
+  );
+
+  return (
+    <Screen
+      footer={
+        !isTyping && (
+          <CodeTaskFooter
+            task={task}
+            hints={[question.hint]}
+            canRun
+            action={{ label: 'Check', onPress: checkCode }}
+          />
+        )
+      }
+    >
+      <ItemHeader item={exercise} title={exercise.title}>
+        {isTyping && <IconButton icon="play" label="Run" color="accent" onPress={workbench.run} />}
+        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
+      </ItemHeader>
+      <TaskPanel prompt={question.prompt} isExpanded={isTaskExpanded} onToggle={toggleTask} />
+      {setupCode ? <PresetVariables setupCode={setupCode} /> : null}
+      <Workbench
+        workbench={workbench}
+        customTab={{
+          label: 'Tests',
+          status: grade ? `${task.passedCount}/${task.testCases.length} pass` : undefined,
+          content: tests,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { HighlightedCode } from '../../components/code/HighlightedCode';
+import { Markdown } from '../../components/markdown/Markdown';
+import { splitPrompt } from '../../components/question/Prompt';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+
+interface TaskPanelProps {
+  prompt: string;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
+  const { heading, details } = splitPrompt(prompt);
+  return (
+    <View className="max-h-[38%]">
+      <Pressable
+        role="button"
+        aria-label={`Task: ${heading}`}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        className="min-h-11 flex-row items-center gap-2 px-4 pb-1 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Markdown text={heading} variant={isExpanded ? 'title' : 'label'} color="strong" />
+        </View>
+        {!isExpanded && (
+          <Text variant="caption" font="bold" color="accent">
+            Task
+          </Text>
+        )}
+        <Icon name={isExpanded ? 'caretUp' : 'caretDown'} size={18} color="accent" />
+      </Pressable>
+      {isExpanded && (
+        <ScrollView tabIndex={0} persistentScrollbar contentContainerClassName="px-4 pb-3">
+          <Markdown text={details} variant="label" />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+/** The variables that the first test presets, shown as if they were the lines above the script. */
+export function PresetVariables({ setupCode }: { setupCode: string }) {
+  return (
+    <View className="bg-code-panel pt-2.5">
+      <HighlightedCode code={`// Set for you. Each test changes the values.\n${setupCode}`} />
+    </View>
+  );
+}
