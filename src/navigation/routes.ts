@@ -7,14 +7,13 @@ import type {
 export type TabParams = { Path: undefined; Editor: undefined; Journey: undefined };
 
 /** What finishing an item earned beyond its XP. */
-export type Milestone =
-  { type: 'challenge' } | { type: 'unit'; unitId: string } | { type: 'level'; level: number };
+export type Milestone = { type: 'challenge' } | { type: 'unit' } | { type: 'level'; level: number };
 
 export type StackParams = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Unit: { unitId: string };
-  Lesson: { itemId: string };
+  Lesson: { itemId: string; blockIndex?: number };
   Exercise: { itemId: string };
   Quiz: { itemId: string };
   Challenge: { itemId: string };

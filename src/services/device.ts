@@ -37,6 +37,8 @@ export interface Device {
   clipboard: { setString(text: string): void };
   haptics: Haptics;
   hideSplash: () => void;
+  /** Makes the keyboard, pickers and system bars follow the learner's choice. */
+  setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   WebFrame: ComponentType<WebFrameProps>;
   Pager: ComponentType<PagerProps>;
   Gradient: ComponentType<GradientProps>;

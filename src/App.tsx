@@ -1,0 +1,61 @@
+import './theme/global.css';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import type { Ref } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountProvider } from './components/account/AccountProvider';
+import { StorageNotice } from './components/account/StorageNotice';
+import { StoreProvider } from './components/premium/StoreProvider';
+import { AppearanceProvider } from './components/root/AppearanceProvider';
+import { StateLoader } from './components/root/StateLoader';
+import { RunnerProvider } from './components/runner/RunnerProvider';
+import { ToastHost } from './components/ui/Toast';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { StackParams } from './navigation/routes';
+import { DeviceContext, useDevice, type Device } from './services/device';
+import { useTheme } from './theme/theme';
+
+interface NavigationProps {
+  navigationRef?: Ref<NavigationContainerRef<StackParams>>;
+}
+
+function Navigation({ navigationRef }: NavigationProps) {
+  const { hideSplash } = useDevice();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={hideSplash}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
+export function App({ device, navigationRef }: NavigationProps & { device: Device }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceContext value={device}>
+          <AppearanceProvider>
+            <StateLoader>
+              <AccountProvider>
+                <StoreProvider>
+                  <RunnerProvider>
+                    <Navigation navigationRef={navigationRef} />
+                  </RunnerProvider>
+                </StoreProvider>
+              </AccountProvider>
+              <StorageNotice />
+              <ToastHost />
+            </StateLoader>
+          </AppearanceProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

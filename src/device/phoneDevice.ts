@@ -1,0 +1,34 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
+import { createHttpBackend } from '../services/backend/httpBackend';
+import type { Device } from '../services/device';
+import { phoneAds } from './ads';
+import { phoneBilling } from './billing';
+import { serverUrl } from './config';
+import { phoneDocuments } from './documents';
+import { phoneHaptics } from './haptics';
+import { PhoneGradient } from './PhoneGradient';
+import { PhonePager } from './PhonePager';
+import { PhoneWebFrame } from './PhoneWebFrame';
+import { phoneReminders } from './reminders';
+import { hideSplash } from './splash';
+import { phoneStorage } from './storage';
+import { phoneTokenStore } from './tokenStore';
+
+export const phoneDevice: Device = {
+  storage: phoneStorage,
+  tokenStore: phoneTokenStore,
+  backend: serverUrl === null ? null : createHttpBackend(serverUrl),
+  billing: phoneBilling,
+  ads: phoneAds,
+  reminders: phoneReminders,
+  documents: phoneDocuments,
+  clipboard: Clipboard,
+  haptics: phoneHaptics,
+  hideSplash,
+  setNativeAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  WebFrame: PhoneWebFrame,
+  Pager: PhonePager,
+  Gradient: PhoneGradient,
+};
