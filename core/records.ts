@@ -63,11 +63,12 @@ export const emailSchema = v.pipe(
   v.string('Enter your email address.'),
   // Contact apps wrap a copied address in invisible direction marks.
   v.transform(text => text.normalize('NFKC').replace(/\p{Cf}/gu, '')),
+  v.transform(text => text.replace(/’/g, "'")),
   v.trim(),
   v.toLowerCase(),
   v.nonEmpty('Enter your email address.'),
   v.maxLength(MAX_EMAIL_LENGTH, 'That email address is too long.'),
-  v.regex(/^[ -~]*$/, 'Use an email address without accents or non-Latin letters.'),
+  v.regex(/^[\s!-~]*$/, 'Use an email address without accents or non-Latin letters.'),
   v.rfcEmail(EMAIL_FORMAT_MESSAGE),
   v.check(email => email.includes('.', email.indexOf('@')), EMAIL_FORMAT_MESSAGE),
 );

@@ -31,6 +31,19 @@ export type App = FastifyInstance<
   ValibotTypeProvider
 >;
 
+/** Without this, the keep-alive connection of a request in flight delays the shutdown. */
+function disableKeepAliveOnClose(app: App): void {
+  let isClosing = false;
+  app.addHook('preClose', done => {
+    isClosing = true;
+    done();
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('Connection', 'close');
+    done();
+  });
+}
+
 export async function createApp(settings: Settings, logStream?: LogStream): Promise<App> {
   const app = fastify({
     logger: createLoggerOptions(settings.LOG_LEVEL, logStream),
@@ -55,6 +68,7 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
     reply.header('Cache-Control', 'no-store');
     done();
   });
+  disableKeepAliveOnClose(app);
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

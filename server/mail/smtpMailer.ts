@@ -5,8 +5,8 @@ import { MailError, type Mailer } from './mailer';
 /** Short enough that the learner hears of an outage before the app's own request times out. */
 const SMTP_TIMEOUT_MS = 8000;
 
-/** RFC 5321: mailbox unavailable, user not local, mailbox name not allowed. */
-const BAD_MAILBOX_REPLY_CODES = [550, 551, 553];
+/** RFC 5321: syntax error, mailbox unavailable, user not local, mailbox name not allowed. */
+const BAD_MAILBOX_REPLY_CODES = [501, 550, 551, 553];
 
 interface SmtpFailure {
   code?: string;
