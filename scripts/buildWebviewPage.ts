@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { buildInterpreterScript } from './php/buildInterpreter';
+import { buildInterpreterScripts } from './php/buildInterpreter';
 import { WEBVIEW_TARGETS } from './php/buildWorker';
 import { writeFileAtomically } from './writeFileAtomically';
 
@@ -34,10 +34,9 @@ export async function buildWebviewPage(pageName: string): Promise<string> {
   });
   await Promise.all(outputFiles.map(file => updateFile(file.path, file.contents)));
   if (pageName === 'runner') {
-    await updateFile(
-      path.join(pageDirectory, 'interpreter.js'),
-      Buffer.from(await buildInterpreterScript()),
-    );
+    for (const [fileName, source] of Object.entries(await buildInterpreterScripts())) {
+      await updateFile(path.join(pageDirectory, fileName), Buffer.from(source));
+    }
   }
   return path.join(pageDirectory, 'index.html');
 }

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-const explainRun = (..._: unknown[]) =>
-  null as { line: number; title: string; text: string } | null;
+import { explainRun } from '../core/help/explainRun';
 import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../core/runner/limits';
 import type { HttpResponse } from '../core/runner/types';
 import { createNodeRunner } from './php/nodeRunner';

@@ -6,6 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { writeFileAtomically } from '../writeFileAtomically';
 import { buildWorkerSource, PHP_WASM_PATH } from './buildWorker';
 
+const CHUNK_BYTES = 1024 * 1024;
 const cacheDirectory = path.join(__dirname, '../../node_modules/.cache/trunkline');
 
 /** Compressing takes seconds, so the result is cached under the hash of its input. */
@@ -17,8 +18,18 @@ async function getCompressedWasm(): Promise<Buffer> {
   return readFile(cachePath);
 }
 
-/** The source of interpreter.js, which hands the worker and PHP itself to the runner page. */
-export async function buildInterpreterScript(): Promise<string> {
+/** The scripts, by file name, that webview/runner/browserPlatform.ts loads the worker and PHP from. */
+export async function buildInterpreterScripts(): Promise<Record<string, string>> {
   const [workerSource, wasm] = await Promise.all([buildWorkerSource(), getCompressedWasm()]);
-  return `var phpInterpreter = ${JSON.stringify({ workerSource, wasmBase64: wasm.toString('base64') })};`;
+  const chunkScripts: Record<string, string> = {};
+  for (let offset = 0; offset < wasm.length; offset += CHUNK_BYTES) {
+    const fileName = `wasm-${offset / CHUNK_BYTES}.js`;
+    const base64 = wasm.toString('base64', offset, offset + CHUNK_BYTES);
+    chunkScripts[fileName] = `phpInterpreter.wasmChunks["${fileName}"] = "${base64}";`;
+  }
+  const interpreter = { workerSource, wasmChunkFiles: Object.keys(chunkScripts), wasmChunks: {} };
+  return {
+    ...chunkScripts,
+    'interpreter.js': `var phpInterpreter = ${JSON.stringify(interpreter)};`,
+  };
 }

@@ -4,6 +4,7 @@ import { Worker } from 'node:worker_threads';
 import type { PhpRunner } from '../../core/runner/types';
 import type { WorkerPlatform } from '../../webview/runner/phpWorker';
 import { createSandbox, type Sandbox } from '../../webview/runner/sandbox';
+import type { WorkerCommand } from '../../webview/runner/workerProtocol';
 import { buildWorkerSource, PHP_WASM_PATH } from './buildWorker';
 
 /** Close to a Chromium worker's stack, so that deep recursion fails here as it does on a phone. */
@@ -14,21 +15,23 @@ export interface NodeRunner extends PhpRunner {
 }
 
 async function createNodePlatform(): Promise<WorkerPlatform> {
-  const [workerSource, wasm] = await Promise.all([
+  const [workerSource, module] = await Promise.all([
     buildWorkerSource(),
     readFile(PHP_WASM_PATH).then(bytes => WebAssembly.compile(bytes)),
   ]);
   return {
-    wasm,
-    spawnThread: handleEvent =>
-      new Worker(path.join(__dirname, 'workerThread.mjs'), {
+    spawnThread(handleEvent) {
+      const worker = new Worker(path.join(__dirname, 'workerThread.mjs'), {
         workerData: { workerSource },
         // The thread runs plain JavaScript, and would otherwise inherit tsx's loader.
         execArgv: [],
         resourceLimits: { stackSizeMb: STACK_SIZE_MB },
-      })
-        .on('message', handleEvent)
-        .on('error', error => handleEvent({ type: 'failed', message: error.message })),
+      });
+      worker.on('message', handleEvent);
+      worker.on('error', error => handleEvent({ type: 'failed', message: error.message }));
+      worker.postMessage({ type: 'wasmModule', module } satisfies WorkerCommand);
+      return worker;
+    },
   };
 }
 

@@ -1,18 +1,11 @@
 import { TIME_LIMIT_MS } from '../../core/runner/limits';
 import type { RunResult } from '../../core/runner/types';
 import { formatDiagnostics } from './diagnostics';
-import type {
-  JobSummary,
-  WasmSource,
-  WorkerCommand,
-  WorkerEvent,
-  WorkerJob,
-} from './workerProtocol';
+import type { JobSummary, WorkerCommand, WorkerEvent, WorkerJob } from './workerProtocol';
 
 /** How a platform, the browser or Node, starts the bundle of worker/main.ts on a thread. */
 export interface WorkerPlatform {
-  wasm: WasmSource;
-  /** An uncaught error in the thread is reported as a 'failed' event. */
+  /** Also sends the thread the interpreter. An uncaught error becomes a 'failed' event. */
   spawnThread(handleEvent: (event: WorkerEvent) => void): {
     postMessage(command: WorkerCommand): void;
     terminate(): unknown;
@@ -57,7 +50,6 @@ export function startPhpWorker(platform: WorkerPlatform): PhpWorker {
   });
   // execute() reports a failed start; a worker that never gets a job has nobody to report it to.
   ready.catch(() => undefined);
-  thread.postMessage({ type: 'load', wasm: platform.wasm });
 
   async function execute(job: WorkerJob): Promise<JobOutcome> {
     await ready;

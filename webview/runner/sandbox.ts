@@ -4,8 +4,8 @@ import { type JobOutcome, startPhpWorker, type WorkerPlatform } from './phpWorke
 import { sendRequest } from './sendRequest';
 import type { WorkerJob } from './workerProtocol';
 
-/** The garbage collector frees used instances late; ending their thread frees them at once. */
-const JOBS_PER_WORKER = 50;
+/** Ending a thread frees whatever the garbage collector has left of its instances. */
+const JOBS_PER_WORKER = 100;
 
 export interface Sandbox extends PhpRunner {
   /** Settles when the first instance is ready. Jobs may be sent earlier. */

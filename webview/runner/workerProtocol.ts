@@ -24,10 +24,16 @@ export interface RequestJob {
 
 export type WorkerJob = ScriptJob | RequestJob;
 
-/** The interpreter: compiled already, or the base64 of its gzipped bytes. */
-export type WasmSource = WebAssembly.Module | string;
+/** A part of the gzipped interpreter. */
+export interface WasmChunk {
+  type: 'wasmChunk';
+  base64: string;
+  isLast: boolean;
+}
 
-export type WorkerCommand = { type: 'load'; wasm: WasmSource } | { type: 'run'; job: WorkerJob };
+/** First the interpreter, compiled or in chunks, and after 'ready' one job at a time. */
+export type WorkerCommand =
+  { type: 'wasmModule'; module: WebAssembly.Module } | WasmChunk | { type: 'run'; job: WorkerJob };
 
 export type OutputChannel = 'stdout' | 'stderr';
 

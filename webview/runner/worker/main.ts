@@ -1,41 +1,60 @@
-import { toUint8Array } from 'js-base64';
-import type { WasmSource, WorkerCommand, WorkerJob } from '../workerProtocol';
+import { ENTRY_SCRIPT } from '../paths';
+import type { WasmChunk, WorkerCommand, WorkerJob } from '../workerProtocol';
 import { executeJob } from './executeJob';
+import { requestGarbageCollection } from './garbageCollection';
 import { createPhpInstance, type PhpInstance } from './phpInstance';
 import { postEvent } from './postEvent';
+import { createWasmCompiler, type WasmCompiler } from './wasmCompiler';
 
+const WARM_UP_DELAY_MS = 250;
+
+let wasmCompiler: WasmCompiler | undefined;
 let wasmModule: WebAssembly.Module;
 let nextInstance: Promise<PhpInstance>;
+let warmUpTimer: ReturnType<typeof setTimeout> | undefined;
 
-async function compileWasm(wasm: WasmSource): Promise<WebAssembly.Module> {
-  if (typeof wasm !== 'string') return wasm;
-  const bytes = new Blob([toUint8Array(wasm) as Uint8Array<ArrayBuffer>])
-    .stream()
-    .pipeThrough(new DecompressionStream('gzip'));
-  return WebAssembly.compileStreaming(
-    new Response(bytes, { headers: { 'content-type': 'application/wasm' } }),
-  );
+/** Engines compile each function at its first call, which would slow the learner's first run. */
+async function runEmptyScript(): Promise<void> {
+  const { php } = await createPhpInstance(wasmModule);
+  php.writeFile(ENTRY_SCRIPT, '');
+  await php.cli(['php', ENTRY_SCRIPT]);
 }
 
-async function loadInterpreter(wasm: WasmSource): Promise<void> {
-  wasmModule = await compileWasm(wasm);
+async function loadModule(module: WebAssembly.Module): Promise<void> {
+  wasmModule = module;
   nextInstance = createPhpInstance(wasmModule);
   await nextInstance;
   postEvent({ type: 'ready' });
+  warmUpTimer = setTimeout(() => void runEmptyScript(), WARM_UP_DELAY_MS);
+}
+
+async function loadChunk(chunk: WasmChunk): Promise<void> {
+  wasmCompiler ??= createWasmCompiler();
+  wasmCompiler.addChunk(chunk);
+  if (chunk.isLast) await loadModule(await wasmCompiler.module);
 }
 
 /** A used instance keeps files, sessions and connections, so each job gets a new one. */
 async function runJob(job: WorkerJob): Promise<void> {
-  const instance = await nextInstance;
-  postEvent({ type: 'finished', summary: await executeJob(instance, job) });
+  clearTimeout(warmUpTimer);
+  postEvent({ type: 'finished', summary: await executeJob(await nextInstance, job) });
+  requestGarbageCollection();
   nextInstance = createPhpInstance(wasmModule);
-  await nextInstance;
 }
 
-// The supervisor sends 'load' once, and then one job at a time.
-globalThis.onmessage = ({ data: command }: MessageEvent<WorkerCommand>) => {
-  const completion = command.type === 'load' ? loadInterpreter(command.wasm) : runJob(command.job);
-  completion.catch((error: unknown) =>
+function handleCommand(command: WorkerCommand): Promise<void> {
+  switch (command.type) {
+    case 'wasmModule':
+      return loadModule(command.module);
+    case 'wasmChunk':
+      return loadChunk(command);
+    case 'run':
+      return runJob(command.job);
+  }
+}
+
+globalThis.onmessage = (event: MessageEvent<WorkerCommand>) => {
+  handleCommand(event.data).catch((error: unknown) =>
     postEvent({
       type: 'failed',
       message: error instanceof Error ? error.message : JSON.stringify(error),
