@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { parse as parseHtml } from 'node-html-parser';
 import type { Capture, RequestStep, ResponseExpectation } from '../course/types';
 import type { HttpExchange, HttpRequest } from '../runner/types';
 import { getJsonValue, isJsonContainer, parseJson } from './json';
@@ -17,14 +17,10 @@ const MISSING_CAPTURE_MESSAGES: Record<Capture['source'], (key: string) => strin
 };
 
 function findInputValue(html: string, inputName: string): string | undefined {
-  let value: string | undefined;
-  const parser = new Parser({
-    onopentag(tagName, attributes) {
-      if (tagName === 'input' && attributes.name === inputName) value ??= attributes.value;
-    },
-  });
-  parser.end(html);
-  return value;
+  return parseHtml(html)
+    .getElementsByTagName('input')
+    .find(input => input.getAttribute('name') === inputName)
+    ?.getAttribute('value');
 }
 
 function readCapture({ source, key }: Capture, { response, cookies }: HttpExchange): unknown {

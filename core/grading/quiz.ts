@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import type { BlankQuestion, ChoiceQuestion, Question } from '../course/types';
+import { QUIZ_PASS_SCORE } from '../progress/itemProgress';
 import { gradeBlanks } from './gradeBlanks';
 import { shuffleValues, type RandomSource } from './shuffle';
 
 export const QUIZ_LENGTH = 10;
-export const PASS_MARK = 70;
 
 const quizEntrySchema = v.object({
   questionId: v.string(),
@@ -110,5 +110,5 @@ export function scoreQuiz(bank: Question[], attempt: QuizAttempt): QuizScore {
   });
   const correctCount = results.filter(result => result.isCorrect).length;
   const score = Math.floor((100 * correctCount) / results.length);
-  return { score, passed: score >= PASS_MARK, correctCount, results };
+  return { score, passed: score >= QUIZ_PASS_SCORE, correctCount, results };
 }

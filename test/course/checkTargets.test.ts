@@ -61,6 +61,12 @@ test("a finished lesson passes despite another unit's broken files", async () =>
   expect(await getReport(courseDirectory)).toBe('');
 });
 
+test('a lesson that is named along with its unit is checked once', async () => {
+  const courseDirectory = writeCourse({ [EXERCISES_FILE]: [choiceExercise] });
+  const report = await checkTargets(runner, { courseDirectory, targets: ['greeting', 'basics'] });
+  expect(report).toMatchObject({ lessonCount: 1, exerciseCount: 1 });
+});
+
 test('an unknown target is a problem', async () => {
   expect(await getReport(writeCourse(), { targets: ['missing'] })).toContain('named "missing"');
 });

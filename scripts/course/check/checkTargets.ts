@@ -1,6 +1,6 @@
 import type { PhpRunner } from '../../../core/runner/types';
 import { findDuplicateIds } from '../duplicateIds';
-import { tryRead, type Problem } from '../problems';
+import { tryRead, type Problem, type SourceLocation } from '../problems';
 import { listUnits } from '../source/courseLayout';
 import type { QuestionSource } from '../source/types';
 import { checkBlank, checkChoice } from './checkAnswerKeys';
@@ -37,6 +37,16 @@ function checkQuestion(runner: PhpRunner, source: QuestionSource): Promise<strin
   }
 }
 
+/** Takes each file from the first group that has it, since targets may overlap. */
+function mergeSources<Source extends { location: SourceLocation }>(groups: Source[][]): Source[] {
+  const sources: Source[] = [];
+  for (const group of groups) {
+    const seenFiles = new Set(sources.map(source => source.location.file));
+    sources.push(...group.filter(source => !seenFiles.has(source.location.file)));
+  }
+  return sources;
+}
+
 /** Queues every independent run at once; `runner` limits how many execute in parallel. */
 export async function checkTargets(
   runner: PhpRunner,
@@ -48,8 +58,8 @@ export async function checkTargets(
   const selections = (targets.length > 0 ? targets : units.map(unit => unit.directory)).flatMap(
     target => tryRead(problems, () => readTarget(courseDirectory, target, problems)) ?? [],
   );
-  const lessons = selections.flatMap(selection => selection.lessons);
-  const questions = selections.flatMap(selection => selection.questions);
+  const lessons = mergeSources(selections.map(selection => selection.lessons));
+  const questions = mergeSources(selections.map(selection => selection.questions));
 
   const runProblems = await joinFindings([
     ...lessons.map(lesson => checkExamples(runner, lesson, shouldRecord)),

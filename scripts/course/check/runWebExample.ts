@@ -6,7 +6,7 @@ import type { HttpExchange, HttpRequest, PhpRunner, VisitState } from '../../../
 import { formatRun } from './runMessages';
 
 const MAX_REDIRECTS = 10;
-const SITE_ORIGIN = 'https://localhost';
+const SITE_ORIGIN = 'http://localhost';
 
 function getRedirectRequest({ request, response }: HttpExchange): HttpRequest | null {
   const location = response.headers.location?.[0];
