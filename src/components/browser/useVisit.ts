@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+import { VisitController } from '../../../core/browser/visitController';
+import { EMPTY_VISIT } from '../../../core/browser/visitSnapshot';
+import type { RequestStep } from '../../../core/course/types';
+import type { Workspace } from '../../../core/runner/types';
+import { usePhpRunner } from '../../services/runner/runnerContext';
+import { createFinishedRun, IDLE_OUTCOME, type RunOutcome } from '../editor/runOutcome';
+
+export type Visit = ReturnType<typeof useVisit>;
+
+/** The state behind a `PageView`. Cookies and files last until the next `start` or `reset`. */
+export function useVisit() {
+  const runner = usePhpRunner();
+  const [snapshot, setSnapshot] = useState(EMPTY_VISIT);
+  const [controller] = useState(() => new VisitController(runner, setSnapshot));
+  const { code, result, error } = snapshot;
+
+  const outcome = useMemo((): RunOutcome => {
+    if (error) return { status: 'interrupted', error };
+    return code !== null && result ? createFinishedRun(code, result) : IDLE_OUTCOME;
+  }, [code, result, error]);
+
+  return {
+    ...snapshot,
+    controller,
+    outcome,
+    lastExchange: snapshot.exchanges.at(-1),
+    /** Sends `requests` in order, or `GET /` if there are none. */
+    start: (script: string, workspace?: Workspace, requests?: RequestStep[]) =>
+      controller.start(script, workspace, requests),
+    reset: () => controller.reset(),
+  };
+}
