@@ -1,12 +1,12 @@
 import { closeBrackets, closeBracketsKeymap } from '@codemirror/autocomplete';
 import { defaultKeymap, history, historyKeymap } from '@codemirror/commands';
-import { php } from '@codemirror/lang-php';
 import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language';
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView, highlightSpecialChars, keymap, lineNumbers } from '@codemirror/view';
 import { normalizeCode } from '../../core/editor/normalizeCode';
 import { appEvents } from './appEvents';
 import { markedLineField } from './markedLine';
+import { phpSupport } from './phpSupport';
 import { revertSmartPunctuation } from './smartPunctuation';
 import { editorTheme } from './theme';
 import { indentedLineWrapping } from './wrapIndent';
@@ -14,7 +14,7 @@ import { indentedLineWrapping } from './wrapIndent';
 const CARET_MARGIN = 12;
 
 const extensions: Extension = [
-  php(),
+  phpSupport,
   editorTheme,
   lineNumbers(),
   indentedLineWrapping,

@@ -36,7 +36,14 @@ const layout = EditorView.theme(
 
 const highlightStyle = HighlightStyle.define([
   {
-    tag: [tags.keyword, tags.bool, tags.null, tags.processingInstruction, tags.tagName],
+    tag: [
+      tags.keyword,
+      tags.typeName,
+      tags.bool,
+      tags.null,
+      tags.processingInstruction,
+      tags.tagName,
+    ],
     color: codeColors.keyword,
   },
   { tag: [tags.string, tags.escape, tags.attributeValue], color: codeColors.string },

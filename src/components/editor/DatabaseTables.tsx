@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { readDatabaseTables, type DatabaseTable } from '../../../core/editor/databaseTables';
+import { formatCount } from '../../../core/format';
 import type { PreparedDatabase } from '../../../core/runner/types';
 import { usePhpRunner } from '../../services/runner/runnerContext';
 import { Button } from '../ui/Button';
@@ -9,8 +10,8 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 function describeRowCount({ rows, rowCount }: DatabaseTable): string {
-  if (rowCount > rows.length) return `First ${rows.length} of ${rowCount} rows`;
-  return rowCount === 1 ? '1 row' : `${rowCount} rows`;
+  const total = formatCount(rowCount, 'row');
+  return rowCount > rows.length ? `First ${rows.length} of ${total}` : total;
 }
 
 /** Laid out by column, so that each column is as wide as its longest value. */

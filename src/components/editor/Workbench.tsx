@@ -51,7 +51,9 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
         height={isTypingInPane ? height : height * pane.heightFraction}
         maxHeight={Math.max(height - RESERVED_HEIGHT, COLLAPSED_PANE_HEIGHT)}
         isHidden={isPaneHidden}
-        onResize={paneHeight => pane.setHeightFraction(paneHeight / height)}
+        onResize={paneHeight =>
+          pane.setHeightFraction(paneHeight > COLLAPSED_PANE_HEIGHT ? paneHeight / height : 0)
+        }
         onToggle={pane.toggleHeight}
         header={
           <PaneTabs
@@ -64,6 +66,7 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
       >
         <View
           role="tabpanel"
+          onTouchStart={() => editor.blur()}
           aria-label={tabs.find(({ id }) => id === pane.tab)?.label}
           className="flex-1"
         >

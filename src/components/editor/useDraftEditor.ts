@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { formatNumber } from '../../../core/format';
 import { MAX_CODE_CHARACTERS } from '../../../core/runner/limits';
 import {
   clearDraft,
@@ -11,7 +12,7 @@ import { showToast } from '../ui/Toast';
 import { EditorController } from './editorController';
 
 function showLengthLimit(): void {
-  const limit = MAX_CODE_CHARACTERS.toLocaleString('en-GB');
+  const limit = formatNumber(MAX_CODE_CHARACTERS);
   showToast(`Nothing was added: the editor holds up to ${limit} characters.`);
 }
 

@@ -8,12 +8,13 @@ const PAGE_FRACTION = 0.55;
 const FULL_FRACTION = 1;
 
 /** The output pane's selected tab and height. */
-export function usePaneState(initialTab: PaneTab) {
+export function usePaneState(initialTab: PaneTab, startsCollapsed: boolean) {
   const [tab, setTab] = useState(initialTab);
-  /** Null until the learner resizes the pane. */
-  const [chosenFraction, setChosenFraction] = useState<number | null>(null);
+  /** Null is the tab's default height, and 0 leaves only the row of tabs. */
+  const [chosenFraction, setChosenFraction] = useState(startsCollapsed ? 0 : null);
   return {
     tab,
+    isOpen: chosenFraction !== 0,
     heightFraction: chosenFraction ?? (tab === 'page' ? PAGE_FRACTION : DEFAULT_FRACTION),
     setHeightFraction: setChosenFraction,
     toggleHeight: () => setChosenFraction(fraction => (fraction === null ? FULL_FRACTION : null)),

@@ -24,6 +24,7 @@ export interface WorkbenchOptions {
   /** When given, Run treats the code as a web page and starts its visit with these requests. */
   requests?: HttpRequest[];
   initialTab?: PaneTab;
+  startsCollapsed?: boolean;
 }
 
 export type WorkbenchModel = ReturnType<typeof useWorkbench>;
@@ -34,11 +35,12 @@ export function useWorkbench({
   starterCode,
   scriptOptions = {},
   initialTab = 'output',
+  startsCollapsed = false,
 }: WorkbenchOptions) {
   const runner = usePhpRunner();
   const { editor, isReady } = useDraftEditor(draftKey, starterCode);
   const isEditing = useStore(editor.store, state => state.isEditing);
-  const pane = usePaneState(initialTab);
+  const pane = usePaneState(initialTab, startsCollapsed);
   const script = useScriptRun();
   const [stdin, setStdin] = useState(scriptOptions.stdin ?? '');
   const isRunPending = useRef(false);
@@ -73,11 +75,15 @@ export function useWorkbench({
 
   /** `notice` is shown beside an Undo button. */
   function replaceCode(code: string, notice: string): void {
-    const previousCode = editor.store.getState().code;
+    const { code: previousCode, documentId } = editor.store.getState();
     if (code === previousCode) return;
     editor.replaceCode(code);
     clearResults();
-    showToast(notice, { label: 'Undo', onPress: () => editor.replaceCode(previousCode) });
+    const restoreCode = () => {
+      // The toast can outlast the document.
+      if (editor.store.getState().documentId === documentId) editor.replaceCode(previousCode);
+    };
+    showToast(notice, { label: 'Undo', onPress: restoreCode });
   }
 
   function repairCode(): void {

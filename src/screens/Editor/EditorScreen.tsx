@@ -48,6 +48,11 @@ export function EditorScreen() {
   const [codeToSave, setCodeToSave] = useState<string | null>(null);
   const openedSnippet = source.kind === 'snippet' ? source.snippet : null;
 
+  function openSnippets() {
+    workbench.editor.blur();
+    navigation.navigate('Snippets');
+  }
+
   function openSaveSheet() {
     workbench.editor.blur();
     void workbench.readCode().then(setCodeToSave);
@@ -56,11 +61,7 @@ export function EditorScreen() {
   return (
     <Screen>
       <ScreenHeader title="Editor" fullWidth>
-        <IconButton
-          icon="folderOpen"
-          label="Snippets"
-          onPress={() => navigation.navigate('Snippets')}
-        />
+        <IconButton icon="folderOpen" label="Snippets" onPress={openSnippets} />
         <IconButton icon="floppyDisk" label="Save snippet" onPress={openSaveSheet} />
         <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
         <RunButton workbench={workbench} />

@@ -8,6 +8,7 @@ import { isWorkspaceEmpty } from '../../components/editor/WorkspaceView';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { course } from '../../services/course';
 import { getDraft, useDraftStore } from '../../state/draftStore';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import * as v from 'valibot';
+import { formatNumber } from '../../../core/format';
 import { countCharacters, snippetCodeSchema, type Snippet } from '../../../core/records';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -30,7 +31,7 @@ interface SaveSnippetSheetProps {
 function getCodeError(code: string): string | undefined {
   const { issues } = v.safeParse(snippetCodeSchema, code);
   if (!issues) return undefined;
-  const length = countCharacters(code).toLocaleString('en-GB');
+  const length = formatNumber(countCharacters(code));
   return `${issues[0].message} This code has ${length}, so shorten it to save it.`;
 }
 
