@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { PageView } from '../browser/PageView';
 import { CodeEditor } from './CodeEditor';
 import { InputView } from './InputView';
 import { KeyBar } from './KeyBar';
@@ -24,7 +25,7 @@ interface WorkbenchProps {
 
 /** The editor, its key bar and the output pane. It fills a parent that avoids the keyboard. */
 export function Workbench({ workbench, customTab }: WorkbenchProps) {
-  const { editor, pane, outcome, workspace, isEditing } = workbench;
+  const { editor, pane, outcome, visit, workspace, isEditing } = workbench;
   const [height, setHeight] = useState(0);
   const isKeyboardOpen = useKeyboardInset() > 0;
   const isTypingInPane =
@@ -36,6 +37,7 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
   const tabs: { id: PaneTab; label: string }[] = [
     { id: 'output', label: 'Output' },
     { id: 'input', label: 'Input' },
+    { id: 'page', label: 'Page' },
   ];
   if (customTab) tabs.unshift({ id: 'custom', label: customTab.label });
   if (!isWorkspaceEmpty(workspace)) tabs.push({ id: 'files', label: 'Files' });
@@ -74,6 +76,20 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
           {pane.tab === 'output' && <OutputView workbench={workbench} />}
           {pane.tab === 'input' && (
             <InputView stdin={workbench.stdin} onChange={workbench.setStdin} />
+          )}
+          {/* A visit stays mounted behind other tabs, so that a half-filled form is kept. */}
+          {(pane.tab === 'page' || visit.code !== null) && (
+            <View
+              aria-hidden={pane.tab !== 'page'}
+              className={`overflow-hidden ${pane.tab === 'page' ? 'flex-1' : 'h-0'}`}
+            >
+              <PageView
+                visit={visit}
+                onOpenPage={workbench.run}
+                onGoToLine={workbench.goToLine}
+                onRepair={workbench.repairCode}
+              />
+            </View>
           )}
           {pane.tab === 'files' && (
             <ScrollView tabIndex={0} contentContainerClassName="px-4 pb-4 pt-1">

@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { isWebPage } from '../../../core/browser/isWebPage';
+import type { RequestStep } from '../../../core/course/types';
 import { normalizeCode } from '../../../core/editor/normalizeCode';
 import { repairTypography } from '../../../core/help/typography';
-import type { HttpRequest, ScriptOptions } from '../../../core/runner/types';
+import type { ScriptOptions } from '../../../core/runner/types';
 import { usePhpRunner } from '../../services/runner/runnerContext';
+import { useVisit } from '../browser/useVisit';
 import { showToast } from '../ui/Toast';
 import type { PaneTab } from './PaneTabs';
 import { useDelayedFlag } from './useDelayedFlag';
@@ -22,7 +25,7 @@ export interface WorkbenchOptions {
   /** Its `stdin` is the initial text of the Input tab. */
   scriptOptions?: ScriptOptions;
   /** When given, Run treats the code as a web page and starts its visit with these requests. */
-  requests?: HttpRequest[];
+  requests?: RequestStep[];
   initialTab?: PaneTab;
   startsCollapsed?: boolean;
 }
@@ -34,6 +37,7 @@ export function useWorkbench({
   draftKey,
   starterCode,
   scriptOptions = {},
+  requests,
   initialTab = 'output',
   startsCollapsed = false,
 }: WorkbenchOptions) {
@@ -42,12 +46,13 @@ export function useWorkbench({
   const isEditing = useStore(editor.store, state => state.isEditing);
   const pane = usePaneState(initialTab, startsCollapsed);
   const script = useScriptRun();
+  const visit = useVisit();
   const [stdin, setStdin] = useState(scriptOptions.stdin ?? '');
   const isRunPending = useRef(false);
 
-  const isRunning = script.isRunning;
+  const isRunning = script.isRunning || visit.isLoading;
   const canStop = useDelayedFlag(isRunning, STOP_DELAY_MS);
-  const outcome = script.outcome;
+  const outcome = visit.code === null ? script.outcome : visit.outcome;
 
   function selectTab(tab: PaneTab): void {
     editor.blur();
@@ -55,10 +60,24 @@ export function useWorkbench({
     pane.showTab(tab);
   }
 
+  function shouldRunAsPage(code: string): boolean {
+    if (requests) return true;
+    // Only the learner's own choice can have put a plain script in the Page tab.
+    if (pane.tab === 'page' && !isWebPage(visit.code ?? '')) return true;
+    return !scriptOptions.setupCode && !scriptOptions.testCode && isWebPage(code);
+  }
+
   async function runCode(): Promise<void> {
     const code = await editor.readCode();
-    selectTab('output');
-    await script.start(code, { ...scriptOptions, stdin: normalizeCode(stdin) });
+    if (shouldRunAsPage(code)) {
+      selectTab('page');
+      script.reset();
+      await visit.start(code, scriptOptions.workspace, requests);
+    } else {
+      selectTab('output');
+      visit.reset();
+      await script.start(code, { ...scriptOptions, stdin: normalizeCode(stdin) });
+    }
   }
 
   function run(): void {
@@ -94,6 +113,7 @@ export function useWorkbench({
   function clearResults(): void {
     stop();
     script.reset();
+    visit.reset();
   }
 
   const handleDocumentChange = useEffectEvent(clearResults);

@@ -25,6 +25,7 @@ export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
     draftKey,
     starterCode: example.code,
     scriptOptions: { stdin: example.stdin, workspace: example.workspace },
+    requests: example.requests,
   });
   const [codeToSave, setCodeToSave] = useState<string | null>(null);
 
