@@ -1,6 +1,9 @@
 import type { RunResult } from '../runner/types';
 
 export const SCRIPT_FILE_NAME = 'index.php';
+/** The names under which a test case's `setupCode` and `testCode` run. */
+export const TEST_CASE_FILE_NAMES = ['setup.php', 'test.php'];
+export const PARSE_ERROR = /^(?:syntax error|Unclosed|Unmatched)/;
 
 export interface Diagnostic {
   /** As PHP names it: `Parse error`, `Fatal error`, `Warning`, `Notice` or `Deprecated`. */
@@ -13,8 +16,11 @@ export interface Diagnostic {
   callLines: number[];
 }
 
-const HEADER = /^(?:PHP )?(Parse error|Fatal error|Warning|Notice|Deprecated): +/gm;
+const HEADER = /(Parse error|Fatal error|Warning|Notice|Deprecated): .*/g;
 const LOCATION = / in (\S+(?: : eval\(\)'d code)?) on line (\d+)$/m;
+const THROW_LOCATION = new RegExp(`^ +thrown${LOCATION.source}`, 'm');
+const SANDBOX_ERROR =
+  /^(?:Too much recursion|Fibers are not|A visit can keep|PHP could not carry on)/;
 const EXCEPTION_TRAILER = /(?: and defined)? in \S+(?: : eval\(\)'d code)?:\d+\nStack trace:/;
 const SCRIPT_FRAME = /^#\d+ index\.php\((\d+)\)/gm;
 const MAX_MESSAGE_LENGTH = 600;
@@ -22,11 +28,13 @@ const MAX_MESSAGE_LENGTH = 600;
 function parseDiagnostic(level: string, body: string, exitOk: boolean): Diagnostic | null {
   const isFatal = level.endsWith('error');
   if (isFatal && exitOk) return null;
-  const location = LOCATION.exec(body);
+  const location = THROW_LOCATION.exec(body) ?? LOCATION.exec(body);
   if (!location) {
     // The sandbox's own fatal errors have no location.
     const message = body.trim().slice(0, MAX_MESSAGE_LENGTH);
-    return isFatal ? { level, message, file: null, line: 0, callLines: [] } : null;
+    return isFatal && SANDBOX_ERROR.test(message)
+      ? { level, message, file: null, line: 0, callLines: [] }
+      : null;
   }
   // PHP prints a chain of exceptions from the first cause to the one that went uncaught.
   const chain = body.slice(0, location.index).split('\n\nNext ');
@@ -44,7 +52,8 @@ function parseDiagnostic(level: string, body: string, exitOk: boolean): Diagnost
 export function parseDiagnostics({ stderr, exitOk }: RunResult): Diagnostic[] {
   const headers = Array.from(stderr.matchAll(HEADER));
   return headers.flatMap((header, index) => {
-    const body = stderr.slice(header.index + header[0].length, headers[index + 1]?.index);
-    return parseDiagnostic(header[1] ?? '', body, exitOk) ?? [];
+    const level = header[1] ?? '';
+    const body = stderr.slice(header.index + `${level}: `.length, headers[index + 1]?.index);
+    return parseDiagnostic(level, body, exitOk) ?? [];
   });
 }

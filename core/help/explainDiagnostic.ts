@@ -1,4 +1,4 @@
-import { SCRIPT_FILE_NAME, type Diagnostic } from './diagnostics';
+import { SCRIPT_FILE_NAME, TEST_CASE_FILE_NAMES, type Diagnostic } from './diagnostics';
 import { ARRAY_RULES } from './rules/arrays';
 import { BRACKET_RULES } from './rules/brackets';
 import { CLASS_RULES } from './rules/classes';
@@ -13,6 +13,8 @@ import { OTHER_LANGUAGE_RULES } from './rules/otherLanguages';
 import { QUOTE_RULES } from './rules/quotes';
 import { SANDBOX_RULES } from './rules/sandbox';
 import { SYNTAX_RULES } from './rules/syntax';
+import { TAG_RULES } from './rules/tags';
+import { TEST_CASE_RULES } from './rules/testCases';
 import { VALUE_RULES } from './rules/values';
 import { WEB_RULES } from './rules/web';
 import { getLineCode, type Source } from './source';
@@ -20,8 +22,10 @@ import { renderHelp } from './template';
 import type { ErrorHelp, Finding, HelpRule, RuleContext, TemplateValues } from './types';
 
 /** The first rule that applies wins, so specific causes come before general ones. */
-export const HELP_RULES: readonly HelpRule[] = [
+const HELP_RULES: readonly HelpRule[] = [
   THROWN_EXCEPTION_RULE,
+  ...TEST_CASE_RULES,
+  ...TAG_RULES,
   ...QUOTE_RULES,
   ...BRACKET_RULES,
   ...OTHER_LANGUAGE_RULES,
@@ -39,9 +43,6 @@ export const HELP_RULES: readonly HelpRule[] = [
   ...CLASS_RULES,
   ...GENERAL_RULES,
 ];
-
-/** The names under which a test case's `setupCode` and `testCode` run. */
-const CHECKER_FILE_NAMES = ['setup.php', 'test.php'];
 
 function matchGroups(pattern: RegExp | undefined, text: string): TemplateValues | null {
   if (!pattern) return {};
@@ -61,7 +62,7 @@ function findEntryLine(source: Source, { file, callLines }: Diagnostic): number 
 
 function getLocationNote({ file }: Diagnostic): string {
   if (file === null || file === SCRIPT_FILE_NAME) return '';
-  return CHECKER_FILE_NAMES.includes(file)
+  return TEST_CASE_FILE_NAMES.includes(file)
     ? ' This came up while a test case was using your code.'
     : ' PHP met this in `{file}`, on line {reportedLine}.';
 }

@@ -38,7 +38,7 @@ const MISSING_TAG_HELP: HelpTemplate = {
 export function explainOpenTag(source: Source, stdout: string): ErrorHelp | null {
   // After an HTML tag, text that looks like PHP may be a script or a code sample.
   let isInMarkup = false;
-  for (const { kind, text, line } of source.rawTokens) {
+  for (const { kind, text, start, line } of source.rawTokens) {
     if (kind !== 'html') continue;
     const markupOffset: number | undefined = isInMarkup ? 0 : HTML_TAG.exec(text)?.index;
     isInMarkup = markupOffset !== undefined;
@@ -49,6 +49,7 @@ export function explainOpenTag(source: Source, stdout: string): ErrorHelp | null
     ];
     for (const { match, template } of candidates) {
       if (!match || !stdout.includes(match[0])) continue;
+      if (template === MISSING_TAG_HELP && start === 0) return renderHelp(template, 1);
       return renderHelp(template, line + text.slice(0, match.index).split('\n').length - 1);
     }
   }

@@ -1,6 +1,6 @@
 import { renderHelp } from './template';
 import type { ErrorHelp, HelpTemplate } from './types';
-import { applyEdits, findTypographyEdits, type TypographyKind } from './typography';
+import { findTypographyEdits, repairTypography, type TypographyKind } from './typography';
 
 const TEMPLATES: Record<TypographyKind, HelpTemplate> = {
   quote: {
@@ -26,11 +26,10 @@ const TEMPLATES: Record<TypographyKind, HelpTemplate> = {
 };
 
 export function explainTypography(code: string): ErrorHelp | null {
-  const edits = findTypographyEdits(code);
-  const [firstEdit] = edits;
+  const [firstEdit] = findTypographyEdits(code);
   if (!firstEdit) return null;
   const { kind, start, text } = firstEdit;
   const line = code.slice(0, start).split('\n').length;
   const help = renderHelp(TEMPLATES[kind], line, { character: code[start], replacement: text });
-  return { ...help, repairedCode: applyEdits(code, edits) };
+  return { ...help, repairedCode: repairTypography(code) };
 }

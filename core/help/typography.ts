@@ -1,6 +1,6 @@
 import { PhpTokenizer, type PhpToken } from '../php/tokenize';
 import { CURLY_QUOTE, straightenQuote, straightenString } from './curlyQuotes';
-import { hasMalformedString } from './inspect/strings';
+import { endsAtOpeningQuote, hasMalformedString } from './inspect/strings';
 import { parseSource } from './source';
 
 export type TypographyKind = 'quote' | 'dash' | 'space' | 'symbol';
@@ -108,26 +108,48 @@ function repairToken(code: string, token: PhpToken, hasBrokenString: boolean): T
   return { edits: [] };
 }
 
+/** Repairs tokens from `startOffset` until one needs the rest of the code tokenized again. */
+function repairTokensFrom(
+  code: string,
+  startOffset: number,
+  hasBrokenString: boolean,
+): TokenRepair {
+  const edits: TypographyEdit[] = [];
+  let stringStart: number | undefined;
+  for (const token of new PhpTokenizer(code, startOffset > 0, startOffset).readTokens()) {
+    const endedStringStart = token.stringStart === stringStart ? undefined : stringStart;
+    stringStart = token.stringStart;
+    if (
+      hasBrokenString &&
+      endedStringStart !== undefined &&
+      endsAtOpeningQuote(code, endedStringStart, token.start)
+    ) {
+      // From the line of a missing straight quote on, text cannot be told from code.
+      const lineStart = code.lastIndexOf('\n', endedStringStart);
+      return { edits: edits.filter(edit => edit.start < lineStart) };
+    }
+    const repair = repairToken(code, token, hasBrokenString);
+    repair.edits.forEach(edit => edits.push(edit));
+    if (repair.resumeOffset !== undefined) return { edits, resumeOffset: repair.resumeOffset };
+  }
+  return { edits };
+}
+
 /** Lists, in order, the typographic characters in `code` outside strings, comments and HTML. */
 export function findTypographyEdits(code: string): TypographyEdit[] {
   if (!NON_ASCII.test(code)) return [];
   const hasBrokenString = hasMalformedString(parseSource(code).tokens);
-  const edits: TypographyEdit[] = [];
-  let resumeOffset: number | undefined = 0;
-  while (resumeOffset !== undefined) {
-    const tokenizer: PhpTokenizer = new PhpTokenizer(code, resumeOffset > 0, resumeOffset);
-    resumeOffset = undefined;
-    for (const token of tokenizer.readTokens()) {
-      const repair = repairToken(code, token, hasBrokenString);
-      repair.edits.forEach(edit => edits.push(edit));
-      resumeOffset = repair.resumeOffset;
-      if (resumeOffset !== undefined) break;
-    }
+  const repairs: TokenRepair[] = [];
+  let offset: number | undefined = 0;
+  while (offset !== undefined) {
+    const repair: TokenRepair = repairTokensFrom(code, offset, hasBrokenString);
+    repairs.push(repair);
+    offset = repair.resumeOffset;
   }
-  return edits;
+  return repairs.flatMap(repair => repair.edits);
 }
 
-export function applyEdits(code: string, edits: TypographyEdit[]): string {
+function applyEdits(code: string, edits: TypographyEdit[]): string {
   const parts = edits.map(
     (edit, index) => code.slice(edits[index - 1]?.end ?? 0, edit.start) + edit.text,
   );
@@ -139,5 +161,7 @@ export function applyEdits(code: string, edits: TypographyEdit[]): string {
  * of strings, comments and HTML is kept.
  */
 export function repairTypography(code: string): string {
-  return applyEdits(code, findTypographyEdits(code));
+  // The first pass turns “{$a[‘key’]}” into a string, and the second repairs the code inside it.
+  const firstPass = applyEdits(code, findTypographyEdits(code));
+  return applyEdits(firstPass, findTypographyEdits(firstPass));
 }

@@ -84,7 +84,8 @@ function findUnmatchedCloser(source: Source, pair: BracketPair): CodeToken | und
     if (token.text !== pair.close) return false;
     const opener = openers.pop();
     if (!opener) return true;
-    return isFirstOnLine(token) && getIndent(source, token.line) > getIndent(source, opener.line);
+    const alignsWithOpener = pair === BRACES || isFirstOnLine(token);
+    return alignsWithOpener && getIndent(source, token.line) > getIndent(source, opener.line);
   });
 }
 

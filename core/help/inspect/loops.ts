@@ -59,7 +59,8 @@ function looksEndless({ header, body }: Loop): boolean {
   const conditionAndStep = header.slice(header.findIndex(token => hasText(token, ';')) + 1);
   const comparison = conditionAndStep.find(token => hasText(token, '<', '<=', '>', '>='));
   const wrongSteps = hasText(comparison, '<', '<=') ? DECREMENTS : INCREMENTS;
-  const conditionTexts = new Set(conditionAndStep.map(token => token.text));
+  const conditionEnd = conditionAndStep.findIndex(token => hasText(token, ';'));
+  const conditionTexts = new Set(conditionAndStep.slice(0, conditionEnd).map(token => token.text));
   return ![...conditionAndStep, ...body].some(({ kind, text, previous, next }) => {
     if (kind !== 'variable' || !conditionTexts.has(text)) return false;
     const operator = hasText(previous, '++', '--') ? previous : next;

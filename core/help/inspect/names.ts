@@ -112,6 +112,18 @@ export function findMethodOfSameName({ source, values }: RuleContext): Finding |
   return hasClass && source.tokens.some(isDeclaration) ? {} : null;
 }
 
+export function findNearDeclaration({ source, values }: RuleContext): Finding | null {
+  const declarations = source.tokens.filter(token =>
+    hasText(token.previous, 'function', 'class', 'interface', 'enum'),
+  );
+  const declaredName = findNearName(
+    values.name ?? '',
+    declarations.map(token => token.text),
+  );
+  const declaration = declarations.find(token => token.text === declaredName);
+  return declaration ? { line: declaration.line, values: { declaredName } } : null;
+}
+
 export function findClassOfSameName({ source, values }: RuleContext): Finding | null {
   const classNames = [...getDeclaredNames(source, 'class'), ...PHP_CLASSES];
   return classNames.includes(values.name ?? '') ? {} : null;

@@ -28,8 +28,8 @@ export function findMissingSemicolon(context: RuleContext): Finding | null {
   const token = findUnexpectedToken(context);
   if (!token || isInList(token) || isInCommaList(token)) return null;
   const startsStatement =
-    hasText(token, '}', 'echo', 'return', 'if', 'foreach', 'break') ||
-    hasText(token.opener?.previous, 'for') ||
+    hasText(token, '}', 'echo', 'return', 'if', 'foreach', 'break', 'continue', 'case') ||
+    (hasText(token.opener?.previous, 'for') && isValueStart(token)) ||
     (token.kind === 'variable' && hasText(token.next, '=') && token.previous?.kind !== 'name') ||
     (isFirstOnLine(token) && isValueStart(token) && token.kind !== 'string');
   return startsStatement ? describeGap(token) : null;
@@ -54,7 +54,13 @@ export function findLastCodeLine({ source, line }: RuleContext): Finding {
 
 export function findMissingComma(context: RuleContext): Finding | null {
   const token = findUnexpectedToken(context);
-  return token && isInCommaList(token) && isValueStart(token) ? describeGap(token) : null;
+  if (!token) return null;
+  // Without its comma, a row of a nested array is read as a key of the row above.
+  const row = hasText(token, '=>', ',') ? token.opener : undefined;
+  if (row && hasText(row, '[') && hasText(row.previous, ']') && isInCommaList(row)) {
+    return describeGap(row);
+  }
+  return isInCommaList(token) && isValueStart(token) ? describeGap(token) : null;
 }
 
 export function findMissingOperator(context: RuleContext): Finding | null {
@@ -101,18 +107,16 @@ export function findMissingDollar(context: RuleContext): Finding | null {
 
 /** Finds a word such as `ecko` or `fucntion` where PHP expects a keyword. */
 export function findMisspeltKeyword({ source, line }: RuleContext): Finding | null {
-  for (const { kind, text, previous, next } of getLineTokens(source, line)) {
-    if (kind !== 'name' || next?.line !== line) continue;
+  const tokens = getLineTokens(source, line);
+  const opensBlock = hasText(tokens[tokens.length - 1], '{');
+  const word = tokens.find(({ kind, previous, next }) => {
     const startsStatement =
       previous?.kind === 'tag' || hasText(previous, ';', '{', '}', 'public', 'private', 'static');
-    const suggestion = startsStatement ? findNearName(text, PHP_KEYWORDS) : undefined;
-    const isOnlyUse = () => source.tokens.filter(token => token.text === text).length === 1;
-    const opensBlock = /\{\s*$/.test(source.lines[line - 1] ?? '');
-    if (suggestion && (isValueStart(next) || (opensBlock && isOnlyUse()))) {
-      return { suggestion, values: { name: text } };
-    }
-  }
-  return null;
+    if (kind !== 'name' || !startsStatement || next?.line !== line) return false;
+    return opensBlock || isValueStart(next);
+  });
+  const suggestion = word && findNearName(word.text, PHP_KEYWORDS);
+  return suggestion ? { suggestion, values: { name: word.text } } : null;
 }
 
 /** Finds the last `if (...);` or the like, up to `maxLine`, whose semicolon is its whole body. */

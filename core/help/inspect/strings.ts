@@ -3,7 +3,8 @@ import type { Finding, RuleContext } from '../types';
 
 const VALID_TOKEN_AFTER_STRING =
   /^(?:[;,.)\]}:?+]|\?>|=>|[=!]==?|&&|\|\||\?\?|\|>|and|or|xor|as)$/i;
-const CODE_BEFORE_STRING = /(?:[(=.,[?]|=>|\b(?:echo|print|return|case)) ?["']$/;
+const CODE_BEFORE_STRING = /(?:[(=.,[]|[?:] |=>|\b(?:echo|print|return|case)) ?["']$|,\s+["']$/;
+const CONTEXT_LENGTH = 40;
 
 function isQuotedString(token: CodeToken): boolean {
   return token.kind === 'string' && !token.text.startsWith('<<<');
@@ -21,7 +22,14 @@ function isUnterminatedString(token: CodeToken): boolean {
   if (!next) return text.length === 1 || !text.endsWith(text.charAt(0));
   if (token.line === token.endLine) return false;
   const hasInvalidNext = next.line === token.endLine && !VALID_TOKEN_AFTER_STRING.test(next.text);
-  return hasInvalidNext || CODE_BEFORE_STRING.test(text.slice(-12));
+  return hasInvalidNext || CODE_BEFORE_STRING.test(text.slice(-CONTEXT_LENGTH));
+}
+
+/** Whether the quoted string from `start` up to `end` stops at the opening quote of another. */
+export function endsAtOpeningQuote(code: string, start: number, end: number): boolean {
+  const text = code.slice(start, end);
+  if (/[\w\\$“‘]/.test(code.charAt(end))) return true;
+  return text.includes('\n') && CODE_BEFORE_STRING.test(text.slice(-CONTEXT_LENGTH));
 }
 
 /** Whether `tokens` has a string that PHP cannot parse: unterminated, or touching a word. */
@@ -29,21 +37,17 @@ export function hasMalformedString(tokens: CodeToken[]): boolean {
   return tokens.some(token => {
     if (!isQuotedString(token)) return false;
     if (!token.next) return isUnterminatedString(token);
-    return ['name', 'number', 'variable', 'string'].includes(token.next.kind);
+    const { kind, text, line } = token.next;
+    if (text === '\\') return true;
+    return line === token.endLine && ['name', 'number', 'variable', 'string'].includes(kind);
   });
 }
 
-/** Finds the first of the consecutive unterminated strings that reach the reported line. */
+/** One missing quote inverts every string after it, so the first unterminated one is the cause. */
 export function findMissingQuote({ source, line }: RuleContext): Finding | null {
-  let firstString: CodeToken | undefined;
-  for (const token of source.tokens.filter(isUnterminatedString).reverse()) {
-    const targetLine = firstString?.line ?? line;
-    if (token.line <= targetLine && targetLine <= (token.next?.endLine ?? token.endLine)) {
-      firstString = token;
-    }
-  }
-  if (!firstString) return null;
-  return { line: firstString.line, values: { quote: firstString.text.charAt(0) } };
+  const token = source.tokens.find(isUnterminatedString);
+  if (!token || token.line > line || !hasMalformedString(source.tokens)) return null;
+  return { line: token.line, values: { quote: token.text.charAt(0) } };
 }
 
 /** Finds a string whose closing quote is escaped by mistake, as in `'C:\'`. */

@@ -36,6 +36,7 @@ export function isValueEnd(token: CodeToken | undefined): token is CodeToken {
   if (hasText(token, ']')) return !hasText(token.opener, '#[');
   if (hasText(token, '}')) return isExpressionBrace(token.opener);
   if (hasText(token, '++', '--')) return token.previous?.endLine === token.line;
+  if (hasText(token, 'return')) return hasText(token.next, '}');
   if (hasText(token, 'class')) return hasText(token.previous, '::');
   if (token.kind === 'name') return !isTypeName(token);
   return ['variable', 'string', 'number'].includes(token.kind) || hasText(token, ...VALUE_KEYWORDS);
@@ -47,6 +48,7 @@ function isTypeName({ previous, next, text }: CodeToken): boolean {
 
 /** Whether an expression or a statement can start with `token`. */
 export function isValueStart(token: CodeToken): boolean {
+  if (hasText(token, '@', '#[')) return true;
   if (hasText(token, 'use')) return !hasText(token.next, '(');
   return token.kind !== 'operator' && token.kind !== 'tag' && !hasText(token, ...INFIX_KEYWORDS);
 }
@@ -57,7 +59,7 @@ export function isInList({ opener }: CodeToken): boolean {
 }
 
 function isMisplaced(token: CodeToken): boolean {
-  if (isValueStart(token)) return isValueEnd(token.previous);
+  if (isValueStart(token) || hasText(token, '}')) return isValueEnd(token.previous);
   if (hasText(token, ';') && isInList(token)) return true;
   const { previous } = token;
   return previous?.kind === 'operator' && !hasText(previous, '(', '[', ')', ']', '}', '++', '--');

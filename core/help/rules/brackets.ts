@@ -1,3 +1,4 @@
+import { PARSE_ERROR } from '../diagnostics';
 import {
   BRACES,
   findExtraCloser,
@@ -8,7 +9,6 @@ import {
   SQUARE_BRACKETS,
 } from '../inspect/brackets';
 import type { HelpRule } from '../types';
-import { PARSE_ERROR } from './quotes';
 
 const LIST_BRACKETS = [ROUND_BRACKETS, SQUARE_BRACKETS];
 const ALL_BRACKETS = [...LIST_BRACKETS, BRACES];

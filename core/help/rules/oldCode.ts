@@ -1,6 +1,6 @@
+import { PARSE_ERROR } from '../diagnostics';
 import { findReplacement, suggestProperty } from '../inspect/names';
 import type { HelpRule } from '../types';
-import { PARSE_ERROR } from './quotes';
 
 const REMOVED_FUNCTIONS = {
   each: 'foreach ($array as $key => $value)',

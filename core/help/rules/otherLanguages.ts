@@ -1,6 +1,6 @@
+import { PARSE_ERROR } from '../diagnostics';
 import { findReplacement } from '../inspect/names';
 import type { HelpRule } from '../types';
-import { PARSE_ERROR } from './quotes';
 
 /** PHP's equivalents, by lower-case name. */
 const FUNCTION_EQUIVALENTS = {

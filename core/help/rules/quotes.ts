@@ -1,3 +1,4 @@
+import { PARSE_ERROR } from '../diagnostics';
 import {
   findEscapedClosingQuote,
   findMissingQuote,
@@ -5,8 +6,6 @@ import {
   findUnescapedQuote,
 } from '../inspect/strings';
 import type { HelpRule } from '../types';
-
-export const PARSE_ERROR = /^(?:syntax error|Unclosed|Unmatched)/;
 
 /** Strings and comments that end in the wrong position. They come first, as they hide other code. */
 export const QUOTE_RULES: HelpRule[] = [
@@ -44,7 +43,7 @@ export const QUOTE_RULES: HelpRule[] = [
     lessonId: 'strings',
   },
   {
-    message: PARSE_ERROR,
+    message: /^(?:syntax error|Unclosed|Unmatched|Invalid numeric literal)/,
     inspect: findMissingQuote,
     title: 'A quote is missing on line {line}',
     text: 'Text needs the same quote at both ends. One `{quote}` has no partner, so PHP reads the code after it as text.',

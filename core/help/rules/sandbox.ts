@@ -37,6 +37,12 @@ export const SANDBOX_RULES: HelpRule[] = [
     lessonId: 'calling-an-api',
   },
   {
+    message: /^A visit can keep|No space left on device|database or disk is full/,
+    title: 'The files are too large for the sandbox',
+    text: 'Files live in memory here, so space is limited. Write less, or look for a loop that keeps writing.',
+    lessonId: 'files-and-streams',
+  },
+  {
     message: /^Fibers are not available/,
     title: 'Fibers do not run in the sandbox',
     text: 'They work on a server. Here, a generator with `yield` can pause and resume in a similar way.',

@@ -1,3 +1,4 @@
+import { PARSE_ERROR } from '../diagnostics';
 import {
   findEmptyBody,
   findLastCodeLine,
@@ -12,23 +13,8 @@ import {
   findSemicolonMissingAbove,
 } from '../inspect/punctuation';
 import type { HelpRule } from '../types';
-import { PARSE_ERROR } from './quotes';
 
 export const SYNTAX_RULES: HelpRule[] = [
-  {
-    message: PARSE_ERROR,
-    code: /<\?(?:php|=)/,
-    title: 'PHP is already open',
-    text: 'An opening tag appears inside PHP code. Remove it, or close the earlier block with `?>` first.',
-    lessonId: 'first-script',
-  },
-  {
-    message: PARSE_ERROR,
-    code: /^<[/!]?[a-zA-Z]/,
-    title: 'This HTML is inside PHP code',
-    text: 'Close PHP with `?>` before the HTML, or print the HTML as text with `echo`.',
-    lessonId: 'safe-html',
-  },
   {
     message: PARSE_ERROR,
     inspect: findMissingSemicolon,
@@ -149,7 +135,7 @@ export const SYNTAX_RULES: HelpRule[] = [
     message: PARSE_ERROR,
     inspect: findMissingOperator,
     title: 'Two values have nothing to join them',
-    text: 'Something is missing between `{previous}` and `{token}`: a dot `.` to join text, or an operator such as `=` or `*`.',
+    text: 'Something is missing between `{previous}` and `{token}`: a dot `.` to join text, a comma, or an operator such as `=` or `*`.',
     lessonId: 'strings',
   },
   {
