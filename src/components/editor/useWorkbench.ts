@@ -138,6 +138,7 @@ export function useWorkbench({
     editor,
     pane,
     outcome,
+    visit,
     stdin,
     workspace: scriptOptions.workspace ?? {},
     isReady,
