@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { MAX_SNIPPET_COUNT } from '../../core/api/limits';
+import { formatNumber } from '../../core/format';
 import { snippetCodeSchema, snippetTitleSchema, type Snippet } from '../../core/records';
 import { mergeRecords } from '../../core/sync/mergeRecords';
 import {
@@ -16,7 +17,7 @@ import { requeueRefusedRecords } from './sync/syncQueue';
 /** `message` is written for the learner. A refused action changes nothing. */
 export type SnippetResult = { ok: true; snippet: Snippet } | { ok: false; message: string };
 
-const LIMIT_MESSAGE = `You can keep up to ${MAX_SNIPPET_COUNT.toLocaleString('en-GB')} snippets. Delete one to make room.`;
+const LIMIT_MESSAGE = `You can keep up to ${formatNumber(MAX_SNIPPET_COUNT)} snippets. Delete one to make room.`;
 const LOADING_MESSAGE = 'Your snippets are still loading. Try again in a moment.';
 const DELETED_MESSAGE = 'This snippet has been deleted.';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatCount } from '../../../core/format';
 import { getRowStore } from '../../state/storage/rowStore';
 import { dismissUnreadableRows, useStorageStatus } from '../../state/storage/storageStatus';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { CONTENT_COLUMN } from '../ui/Screen';
-import { formatCount } from './accountMessages';
 
 const HEADER_HEIGHT = 56;
 

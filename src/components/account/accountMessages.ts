@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { MAX_SNIPPET_COUNT } from '../../../core/api/limits';
+import { formatCount } from '../../../core/format';
 import { BackendError } from '../../services/backend/backendError';
 import type { UnsyncedWork } from '../../state/account/accountActions';
 import type { SyncStatus } from '../../state/sync/useSyncStatus';
@@ -9,10 +10,6 @@ export const ACCOUNTS_UNAVAILABLE = {
   title: 'Accounts are unavailable',
   message: 'This version of Trunkline has no server. Your progress is saved on this phone.',
 };
-
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** An account action fails either at the backend or while erasing local data. */
 export function getFailureMessage(error: Error): string {
@@ -54,7 +51,7 @@ export function describeSyncStatus(status: SyncStatus): SyncDescription {
 /** One line for each kind of work that a sign-out would lose. */
 export function listLosses({ draftCount, unsentCount, refusedCount }: UnsyncedWork): string[] {
   const losses = [];
-  if (draftCount > 0) losses.push(formatCount(draftCount, 'code draft'));
+  if (draftCount > 0) losses.push(`${formatCount(draftCount, 'draft')} of code or quiz answers`);
   if (unsentCount > 0) losses.push(`${formatCount(unsentCount, 'change')} not synced yet`);
   if (refusedCount > 0)
     losses.push(`${formatCount(refusedCount, 'change')} that the server refused`);
