@@ -74,3 +74,12 @@ test('a title or code past its limit is refused with a message', async ({ page }
   await expect(getText(page, 'up to 20,000 characters. This code has 20,001')).toBeVisible();
   await expect(getButton(page, 'Save')).toBeDisabled();
 });
+
+test('the form starter runs as a page, and a script opened after it does not', async ({ page }) => {
+  await openFromList(page, 'Form starter');
+  await getButton(page, 'Run').click();
+  await expect(page.getByRole('tabpanel', { name: 'Page' })).toContainText('200');
+  await openFromList(page, 'Script starter');
+  await getButton(page, 'Run').click();
+  await expect(page.getByRole('tabpanel', { name: 'Output' })).toHaveText('Hello, world!');
+});

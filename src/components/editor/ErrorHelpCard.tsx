@@ -1,5 +1,7 @@
+import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { splitIntoChunks } from '../../../core/editor/outputChunks';
+import { collapseRepeatedWarnings } from '../../../core/editor/repeatedWarnings';
 import type { ErrorHelp } from '../../../core/help/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenItem } from '../../hooks/useOpenItem';
@@ -52,20 +54,21 @@ function Explanation({ help, onGoToLine, onRepair }: HelpActions & { help: Error
   );
 }
 
-/** Shows only the first chunk, since a warning inside a loop can repeat for 64 KB. */
+/** Reveals one chunk at a time, since `stderr` can hold 64 KB. */
 function PhpMessages({ stderr }: { stderr: string }) {
-  const [firstChunk, ...laterChunks] = splitIntoChunks(stderr.trim());
+  const chunks = useMemo(() => splitIntoChunks(collapseRepeatedWarnings(stderr.trim())), [stderr]);
+  const [visibleCount, setVisibleCount] = useState(1);
   return (
-    <>
-      <Text selectable variant="codeSmall" color="muted">
-        {firstChunk}
-      </Text>
-      {laterChunks.length > 0 && (
-        <Text variant="caption" color="muted">
-          More messages follow. Fix these first, then run again.
+    <View>
+      {chunks.slice(0, visibleCount).map((chunk, index) => (
+        <Text key={index} selectable variant="codeSmall" color="muted">
+          {chunk}
         </Text>
+      ))}
+      {chunks.length > visibleCount && (
+        <HelpLink label="Show more messages" onPress={() => setVisibleCount(visibleCount + 1)} />
       )}
-    </>
+    </View>
   );
 }
 

@@ -4,6 +4,8 @@ import { Text } from '../ui/Text';
 export type PaneTab = 'custom' | 'output' | 'input' | 'page' | 'files';
 
 const MAX_FONT_SCALE = 1.3;
+/** With more tabs, the status moves up beside the handle, or it would hide the last one. */
+const MAX_TABS_BESIDE_STATUS = 4;
 
 interface PaneTabsProps {
   tabs: { id: PaneTab; label: string }[];
@@ -54,7 +56,9 @@ export function PaneTabs({ tabs, selectedTab, status, onSelect }: PaneTabsProps)
           variant="caption"
           color="muted"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="pb-1 pl-1 pr-4"
+          className={
+            tabs.length > MAX_TABS_BESIDE_STATUS ? 'absolute -top-3 right-4' : 'shrink-0 pb-1 pr-4'
+          }
         >
           {status}
         </Text>

@@ -14,6 +14,8 @@ import { isWorkspaceEmpty, WorkspaceView } from './WorkspaceView';
 
 /** What the pane leaves for the key bar and a line or two of code. */
 const RESERVED_HEIGHT = 100;
+/** The same while typing with a hardware keyboard: two rows of keys and five lines. */
+const RESERVED_EDITING_HEIGHT = 240;
 /** Below this height there is no room for the pane while the learner types. */
 const MIN_SPLIT_HEIGHT = 320;
 
@@ -31,6 +33,7 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
   const isTypingInPane =
     isKeyboardOpen && !isEditing && (pane.tab === 'input' || pane.tab === 'page');
   const isPaneHidden = isEditing && (isKeyboardOpen || height < MIN_SPLIT_HEIGHT);
+  const reservedHeight = isEditing ? RESERVED_EDITING_HEIGHT : RESERVED_HEIGHT;
   const runTime =
     outcome.status === 'finished' && !workbench.canStop ? formatRunTime(outcome.result) : undefined;
 
@@ -50,8 +53,8 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
       <View className="flex-1">{workbench.isReady && <CodeEditor editor={editor} />}</View>
       {!isTypingInPane && <KeyBar editor={editor} />}
       <ResizablePane
-        height={isTypingInPane ? height : height * pane.heightFraction}
-        maxHeight={Math.max(height - RESERVED_HEIGHT, COLLAPSED_PANE_HEIGHT)}
+        height={isTypingInPane ? height : pane.getHeight(height)}
+        maxHeight={Math.max(height - reservedHeight, COLLAPSED_PANE_HEIGHT)}
         isHidden={isPaneHidden}
         onResize={paneHeight =>
           pane.setHeightFraction(paneHeight > COLLAPSED_PANE_HEIGHT ? paneHeight / height : 0)

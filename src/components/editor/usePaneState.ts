@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import type { PaneTab } from './PaneTabs';
 
-// Heights are fractions of the workbench's height.
+/** Fits the tabs and an error's explanation on a small phone. */
+const MIN_DEFAULT_HEIGHT = 220;
+
+// Fractions of the workbench's height.
 const MIN_READABLE_FRACTION = 0.25;
 const DEFAULT_FRACTION = 0.38;
 const PAGE_FRACTION = 0.55;
@@ -15,7 +18,11 @@ export function usePaneState(initialTab: PaneTab, startsCollapsed: boolean) {
   return {
     tab,
     isOpen: chosenFraction !== 0,
-    heightFraction: chosenFraction ?? (tab === 'page' ? PAGE_FRACTION : DEFAULT_FRACTION),
+    getHeight: (workbenchHeight: number) => {
+      if (chosenFraction !== null) return workbenchHeight * chosenFraction;
+      const fraction = tab === 'page' ? PAGE_FRACTION : DEFAULT_FRACTION;
+      return Math.max(workbenchHeight * fraction, MIN_DEFAULT_HEIGHT);
+    },
     setHeightFraction: setChosenFraction,
     toggleHeight: () => setChosenFraction(fraction => (fraction === null ? FULL_FRACTION : null)),
     /** Also reopens a pane that has been dragged too low to read. */

@@ -114,6 +114,7 @@ export function useWorkbench({
     stop();
     script.reset();
     visit.reset();
+    if (pane.tab === 'page') pane.showTab('output');
   }
 
   const handleDocumentChange = useEffectEvent(clearResults);

@@ -61,27 +61,31 @@ export function SnippetList({ onOpenStarter, ...rowActions }: SnippetListProps) 
       <Text role="heading" variant="heading" className="mt-3">
         Your snippets
       </Text>
-      {isSearchable && (
-        <TextField
-          label="Find by title"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
     </View>
   );
   return (
-    <FlatList
-      data={matchingSnippets}
-      keyExtractor={snippet => snippet.id}
-      renderItem={({ item }) => <SnippetRow snippet={item} {...rowActions} />}
-      windowSize={7}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyList isLoading={snippets === null} query={query} />}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`${CONTENT_COLUMN} pb-6 pt-1`}
-    />
+    <>
+      {isSearchable && (
+        <View className={`${CONTENT_COLUMN} pb-2`}>
+          <TextField
+            label="Find by title"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      <FlatList
+        data={matchingSnippets}
+        keyExtractor={snippet => snippet.id}
+        renderItem={({ item }) => <SnippetRow snippet={item} {...rowActions} />}
+        windowSize={7}
+        ListHeaderComponent={query === '' ? header : null}
+        ListEmptyComponent={<EmptyList isLoading={snippets === null} query={query} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`${CONTENT_COLUMN} pb-6 pt-1`}
+      />
+    </>
   );
 }
