@@ -26,14 +26,21 @@ function normalizeLine(text: string): string {
     .trim();
 }
 
+/** Normalising a run of combining marks takes quadratic time, so longer input is refused first. */
+const MAX_RAW_LINE_LENGTH = 1000;
+
+function createLineSchema(maxLength: number, tooLongMessage: string) {
+  return v.pipe(
+    v.string(),
+    v.maxLength(MAX_RAW_LINE_LENGTH, tooLongMessage),
+    v.transform(normalizeLine),
+    v.check(line => countCharacters(line) <= maxLength, tooLongMessage),
+  );
+}
+
 export const snippetTitleSchema = v.pipe(
-  v.string(),
-  v.transform(normalizeLine),
+  createLineSchema(MAX_TITLE_LENGTH, `A title can have up to ${MAX_TITLE_LENGTH} characters.`),
   v.nonEmpty('Give your snippet a title.'),
-  v.check(
-    title => countCharacters(title) <= MAX_TITLE_LENGTH,
-    `A title can have up to ${MAX_TITLE_LENGTH} characters.`,
-  ),
 );
 
 export const snippetCodeSchema = v.pipe(
@@ -45,15 +52,10 @@ export const snippetCodeSchema = v.pipe(
 );
 
 export const printedNameSchema = v.pipe(
-  v.string(),
-  v.transform(normalizeLine),
+  createLineSchema(MAX_NAME_LENGTH, `A name can have up to ${MAX_NAME_LENGTH} characters.`),
   v.check(
     name => countCharacters(name) >= MIN_NAME_LENGTH,
     `Enter a name with at least ${MIN_NAME_LENGTH} characters.`,
-  ),
-  v.check(
-    name => countCharacters(name) <= MAX_NAME_LENGTH,
-    `A name can have up to ${MAX_NAME_LENGTH} characters.`,
   ),
 );
 

@@ -26,13 +26,18 @@ function isConflict(winner: SnippetRecord, loser: Snippet): boolean {
  * The copy's id depends only on the snippet and the losing branch. So every device and the server
  * derive the same copy, and a later edit on that branch updates it instead of adding another.
  */
-export function createConflictCopy(loser: Snippet): Snippet {
+function createConflictCopy(loser: Snippet): Snippet {
+  const id = createNameBasedUuid(`${loser.id}/${loser.branchId}`, COPY_ID_NAMESPACE);
+  // No writer owns this branch. If the loser's writer continued it by editing the copy, a further
+  // losing edit of the original would look like that edit's ancestor and be discarded.
+  const branchId = `${id}.copy`;
   const title = [...loser.title].slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length).join('');
   return {
     ...loser,
-    id: createNameBasedUuid(`${loser.id}/${loser.branchId}`, COPY_ID_NAMESPACE),
+    id,
     title: title.trimEnd() + COPY_SUFFIX,
-    versions: { [loser.branchId]: Date.parse(loser.updatedAt) },
+    branchId,
+    versions: { [branchId]: Date.parse(loser.updatedAt) },
   };
 }
 

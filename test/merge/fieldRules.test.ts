@@ -45,6 +45,7 @@ test.each([
   ['name', '81 characters', 'a'.repeat(81), 'up to 80 characters'],
   ['title', 'only invisible characters', ' \u200b\t', 'Give your snippet a title.'],
   ['title', '61 characters', 'a'.repeat(61), 'up to 60 characters'],
+  ['title', '500,000 combining marks', '\u0301\u0316'.repeat(250_000), 'up to 60 characters'],
   ['code', '20,001 characters', 'a'.repeat(20_001), 'up to 20,000 characters'],
   ['timestamp', 'an offset', '2027-01-01T00:00:00+0100', 'UTC timestamp'],
   ['timestamp', 'an impossible date', '2027-02-30T00:00:00.000Z', 'UTC timestamp'],

@@ -89,6 +89,15 @@ test('the loser of a conflict updates its copy when it edits again before it pul
   ]);
 });
 
+test('a writer that edits both its copy and its losing original keeps both texts', () => {
+  const loser = editCode(original, 'loser', 'phone', 1);
+  const winner = editCode(original, 'winner', 'tablet', 9);
+  const [, copy] = mergeSnippets([winner, loser]);
+  const edits = [editCode(copy, 'edited copy', 'phone', 3), editCode(loser, 'again', 'phone', 2)];
+  const codes = mergeSnippets([winner, ...edits]).map(snippet => snippet.code);
+  expect(codes).toEqual(['winner', 'edited copy', 'again']);
+});
+
 test('a delete beats a newer edit, whose text is kept as a copy', () => {
   const records = [createTombstone(original, getDate(1)), editCode(original, 'edited', 'phone', 2)];
   expect(listMergedSnippets(records)).toEqual(['Loop (copy): edited']);

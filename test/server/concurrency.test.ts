@@ -3,7 +3,7 @@ import { createEmail, getWrongCode, TEST_ITEM_IDS } from '../support/backendClie
 import { buildProgress, buildSnippet, editCode, wrapSnippet } from '../support/syncRecords';
 import { getOutcome, setUpDatabase } from './setup';
 
-const { startServer, pausePushes, waitForBlockedQueries, readAllTables } = setUpDatabase();
+const { startServer, pauseWrites, waitForBlockedQueries, readAllTables } = setUpDatabase();
 let first;
 let second;
 
@@ -42,7 +42,7 @@ test('a pull never skips a row of overlapping pushes', async () => {
 
 test('a push merges with an uncommitted push on the other instance', async () => {
   const { token } = await first.signUp();
-  const pause = await pausePushes();
+  const pause = await pauseWrites('accounts');
   const highPush = first.backend.push(token, [buildProgress('quiz', { bestScore: 90 })]);
   await waitForBlockedQueries(1);
   const lowPush = second.backend.push(token, [buildProgress('quiz', { bestScore: 70 })]);
@@ -91,10 +91,14 @@ test('raced certificate requests share one serial', async () => {
     token,
     TEST_ITEM_IDS.map(itemId => buildProgress(itemId)),
   );
-  const certificates = await raceCalls(10, backend =>
+  const pause = await pauseWrites('certificates');
+  const requests = raceCalls(6, backend =>
     backend.issueCertificate(token, { printedName: 'Ana Ruiz', contentVersion: 1 }),
   );
-  expect(certificates).toEqual(Array(10).fill(certificates[0]));
+  await waitForBlockedQueries(6);
+  await pause.resume();
+  const certificates = await requests;
+  expect(certificates).toEqual(Array(6).fill(certificates[0]));
 });
 
 test('an account can neither read nor overwrite the record of another by its id', async () => {

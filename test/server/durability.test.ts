@@ -5,7 +5,7 @@ import { startServerProcess } from '../support/serverProcess';
 import { buildProgress } from '../support/syncRecords';
 import { getOutcome, setUpDatabase } from './setup';
 
-const { database, startServer, pausePushes, waitForBlockedQueries } = setUpDatabase();
+const { database, startServer, pauseWrites, waitForBlockedQueries } = setUpDatabase();
 
 const ACKNOWLEDGED = [buildProgress('echo')];
 const IN_FLIGHT = [buildProgress('loops'), buildProgress('quiz')];
@@ -19,7 +19,7 @@ async function startProcess(smtpUrl) {
 /** Pushes ACKNOWLEDGED, then leaves a push of IN_FLIGHT written but uncommitted. */
 async function startPausedPush(backend, token) {
   await backend.push(token, ACKNOWLEDGED);
-  const { resume } = await pausePushes();
+  const { resume } = await pauseWrites('accounts');
   const outcome = getOutcome(backend.push(token, IN_FLIGHT));
   await waitForBlockedQueries(1);
   return { resume, outcome };

@@ -18,14 +18,14 @@ export function setUpDatabase() {
   }
 
   /**
-   * Pauses any push after it has inserted its records and before it commits: SHARE mode admits its
-   * `SELECT ... FOR UPDATE` on accounts and blocks its closing UPDATE.
+   * Blocks writes to `table`, but not `SELECT ... FOR UPDATE`. For `accounts`, this pauses a push
+   * after it has inserted its records and before it commits.
    */
-  async function pausePushes() {
+  async function pauseWrites(table: string) {
     const client = new Client({ connectionString: database.url });
     await client.connect();
     onTestFinished(() => client.end());
-    await client.query('BEGIN; LOCK TABLE accounts IN SHARE MODE');
+    await client.query(`BEGIN; LOCK TABLE ${table} IN SHARE MODE`);
     return { resume: () => client.query('COMMIT') };
   }
 
@@ -50,7 +50,7 @@ export function setUpDatabase() {
     return rowsByTable;
   }
 
-  return { database, startServer, pausePushes, waitForBlockedQueries, readAllTables };
+  return { database, startServer, pauseWrites, waitForBlockedQueries, readAllTables };
 }
 
 /** Resolves with `ok`, or with the code of the BackendError that `call` rejects with. */
