@@ -102,9 +102,13 @@ export class VisitController {
     await this.sendRequest(buildFormRequest(submission, action.path), action.fragment);
   }
 
-  async reloadPage(): Promise<void> {
+  reloadPage(): Promise<void> {
     const entry = this.snapshot.history.at(-1);
-    await this.sendRequest(entry?.exchange.request ?? HOME_STEP.request, entry?.fragment);
+    if (!entry) return this.sendRequest(HOME_STEP.request);
+    return this.navigate(async navigation => {
+      await this.loadPage(navigation, entry.exchange.request, entry.fragment);
+      navigation.history = navigation.history.filter(candidate => candidate !== entry);
+    });
   }
 
   /** Shows the previous page as it was, without a request. */
@@ -142,14 +146,14 @@ export class VisitController {
 
   /** Does nothing during another navigation, so a double tap submits a form once. */
   private async navigate(load: (navigation: Navigation) => Promise<unknown>): Promise<void> {
-    const { code, workspace, isLoading } = this.snapshot;
+    const { code, workspace, history, isLoading } = this.snapshot;
     if (code === null || this.activeNavigation) return;
     const navigation: Navigation = {
       code,
       workspace,
       visitState: this.visitState,
       exchanges: [],
-      history: [],
+      history: [...history],
       notice: null,
     };
     this.activeNavigation = navigation;
@@ -167,13 +171,13 @@ export class VisitController {
   }
 
   private commitNavigation(navigation: Navigation, error: RunnerError | null): void {
-    const { exchanges, history, result } = this.snapshot;
+    const { exchanges, result } = this.snapshot;
     const results = navigation.exchanges.map(exchange => exchange.result);
     this.activeNavigation = null;
     this.visitState = navigation.visitState;
     this.update({
       exchanges: [...exchanges, ...navigation.exchanges].slice(-MAX_KEPT_ENTRIES),
-      history: [...history, ...navigation.history].slice(-MAX_KEPT_ENTRIES),
+      history: navigation.history.slice(-MAX_KEPT_ENTRIES),
       result: results.length > 0 ? results.reduce(mergeResults) : result,
       error,
       notice: navigation.notice,

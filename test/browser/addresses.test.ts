@@ -1,0 +1,102 @@
+import { describe, expect, it } from 'vitest';
+import { resolveAddress, resolveHref } from '../../core/browser/addresses';
+import { buildFormRequest } from '../../core/browser/forms';
+import { findRedirect } from '../../core/browser/redirects';
+
+describe('resolveHref', () => {
+  it.each([
+    ['', '/shop/tea?page=2'],
+    ['coffee', '/shop/coffee'],
+    ['../about', '/about'],
+    ['?page=3', '/shop/tea?page=3'],
+    [' /café au lait?q=ñ ', '/caf%C3%A9%20au%20lait?q=%C3%B1'],
+    ['HTTP://LOCALHOST:8000/cart', '/cart'],
+  ])('resolves %j to %s', (href, expectedPath) => {
+    expect(resolveHref(href, '/shop/tea?page=2')).toEqual({ path: expectedPath, fragment: null });
+  });
+
+  it('separates the fragment from the path', () => {
+    expect(resolveHref('/faq#delivery', '/')).toEqual({ path: '/faq', fragment: 'delivery' });
+  });
+
+  it.each([
+    'https://example.com',
+    '//example.com',
+    'http://localhost@example.com',
+    'mailto:ana@example.com',
+    'http://',
+  ])('returns null for %s', href => {
+    expect(resolveHref(href, '/')).toBeNull();
+  });
+});
+
+describe('resolveAddress', () => {
+  it.each([
+    ['', '/'],
+    ['about.php', '/about.php'],
+    [' Localhost/about ', '/about'],
+    ['localhost:8000?name=Ana Ruiz', '/?name=Ana%20Ruiz'],
+    ['?page=2', '/shop/tea?page=2'],
+  ])('resolves %j to %s', (address, expectedPath) => {
+    expect(resolveAddress(address, '/shop/tea')?.path).toBe(expectedPath);
+  });
+
+  it('returns null for another host without a scheme', () => {
+    expect(resolveAddress('example.com/about', '/')).toBeNull();
+  });
+});
+
+describe('buildFormRequest', () => {
+  it('replaces the query string of a GET action', () => {
+    const submission = {
+      action: '',
+      method: 'GET',
+      fields: [
+        ['q', 'tea & cake'],
+        ['tag[]', 'é'],
+      ],
+    };
+    expect(buildFormRequest(submission, '/search?page=2').path).toBe(
+      '/search?q=tea+%26+cake&tag%5B%5D=%C3%A9',
+    );
+  });
+});
+
+describe('findRedirect', () => {
+  const headers = { 'Content-Type': 'application/json', Authorization: 'Bearer abc' };
+  const getRedirectRequest = (method, status) =>
+    findRedirect({
+      request: { method, path: '/books/new', headers, body: '{}' },
+      response: { status, headers: { location: ['7'] }, body: '' },
+    })?.request;
+
+  it.each([
+    ['POST', 301],
+    ['POST', 302],
+    ['POST', 303],
+    ['DELETE', 303],
+  ])('turns %s into GET after %i', (method, status) => {
+    expect(getRedirectRequest(method, status)).toEqual({
+      method: 'GET',
+      path: '/books/7',
+      headers: { Authorization: 'Bearer abc' },
+    });
+  });
+
+  it.each([
+    ['PUT', 302],
+    ['POST', 307],
+    ['POST', 308],
+  ])('repeats %s with its body after %i', (method, status) => {
+    expect(getRedirectRequest(method, status)).toEqual({
+      method,
+      path: '/books/7',
+      headers,
+      body: '{}',
+    });
+  });
+
+  it('ignores the Location header of a 201', () => {
+    expect(getRedirectRequest('POST', 201)).toBeUndefined();
+  });
+});
