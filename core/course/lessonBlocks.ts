@@ -1,5 +1,6 @@
 import type { HttpRequest, HttpResponse, Workspace } from '../runner/types';
 import type { Diagram } from './diagrams';
+import type { RequestStep } from './types';
 
 export interface MarkdownBlock {
   type: 'markdown';
@@ -22,7 +23,9 @@ export interface ExampleBlock {
   output: string;
   /** PHP's warning or error, where that is the example's point; otherwise empty. */
   errorOutput: string;
-  /** Present for a web example: its requests in order, redirects followed. */
+  /** Present for a web example: its requests as written, which Try it sends afresh. */
+  requests?: RequestStep[];
+  /** The recording of `requests`, with redirects followed. */
   exchanges?: RecordedExchange[];
   isUnsafe: boolean;
 }

@@ -17,7 +17,7 @@ const courseSchema = v.strictObject({
 function findUnrecordedExamples(lesson: LessonSource): Problem[] {
   const message = `The web example has no recording. Run: ${getRecordCommand(lesson)}`;
   return lesson.examples
-    .filter(example => example.requests && !example.block.exchanges)
+    .filter(example => example.block.requests && !example.block.exchanges)
     .map(({ location }) => ({ location, message }));
 }
 

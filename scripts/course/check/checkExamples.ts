@@ -87,8 +87,8 @@ export async function checkExamples(
   }
 
   const problems = await checkEach(lesson.examples, example =>
-    example.requests
-      ? checkWebExample(example, example.requests)
+    example.block.requests
+      ? checkWebExample(example, example.block.requests)
       : checkScriptExample(runner, example),
   );
   if (shouldRecord) {

@@ -1,21 +1,10 @@
+import { findRedirect, MAX_REDIRECTS } from '../../../core/browser/redirects';
 import type { ExampleBlock } from '../../../core/course/lessonBlocks';
 import type { RequestStep } from '../../../core/course/types';
 import { fillStep, storeCaptures, type CapturedValues } from '../../../core/grading/captures';
 import { getStepVisit } from '../../../core/grading/gradeRequestCase';
 import type { HttpExchange, HttpRequest, PhpRunner, VisitState } from '../../../core/runner/types';
 import { formatRun } from './runMessages';
-
-const MAX_REDIRECTS = 10;
-const SITE_ORIGIN = 'http://localhost';
-
-function getRedirectRequest({ request, response }: HttpExchange): HttpRequest | null {
-  const location = response.headers.location?.[0];
-  if (location === undefined || ![301, 302, 303, 307, 308].includes(response.status)) return null;
-  const url = new URL(location, SITE_ORIGIN + request.path);
-  if (url.origin !== SITE_ORIGIN) return null;
-  const path = url.pathname + url.search;
-  return response.status >= 307 ? { ...request, path } : { method: 'GET', path };
-}
 
 export interface WebExampleRun {
   exchanges: HttpExchange[];
@@ -41,13 +30,13 @@ export async function runWebExample(
   for (const template of steps) {
     const step = fillStep(template, capturedValues);
     let exchange = await sendRequest(step.request, getStepVisit(step, exchanges.at(-1)?.visit));
-    let redirect = getRedirectRequest(exchange);
+    let redirect = findRedirect(exchange)?.request;
     for (let redirectCount = 0; redirect; redirectCount++) {
       if (redirectCount === MAX_REDIRECTS) {
         return { exchanges, failure: `More than ${MAX_REDIRECTS} redirects in a row.` };
       }
       exchange = await sendRequest(redirect, exchange.visit);
-      redirect = getRedirectRequest(exchange);
+      redirect = findRedirect(exchange)?.request;
     }
     const captureFailure = storeCaptures(step, exchange, capturedValues);
     if (captureFailure) return { exchanges, failure: captureFailure + formatRun(exchange.result) };

@@ -43,7 +43,6 @@ export function buildExampleSource(fence: Fence, exampleId: string): ExampleSour
   return {
     location: fence.location,
     outputVaries: output?.modifiers.includes('varies') ?? false,
-    requests: setup.requests,
     block: {
       type: 'example',
       id: exampleId,
@@ -52,6 +51,7 @@ export function buildExampleSource(fence: Fence, exampleId: string): ExampleSour
       workspace: readWorkspace(setup, path.dirname(fence.location.file)),
       output: output?.content ?? '',
       errorOutput: findAttachment(fence, 'error')?.content ?? '',
+      requests: setup.requests,
       isUnsafe: fence.modifiers.includes('unsafe'),
     },
   };

@@ -52,7 +52,7 @@ export function readLesson(lesson: NumberedDirectory, problems: Problem[]): Less
     const isRunnable = fence.language === 'php' && !fence.modifiers.includes('static');
     if (!isRunnable) return buildStaticBlock(fence);
     const example = buildExampleSource(fence, `${lesson.id}/${examples.length + 1}`);
-    if (example.requests) example.block.exchanges = recordings[example.block.id];
+    if (example.block.requests) example.block.exchanges = recordings[example.block.id];
     examples.push(example);
     return example.block;
   }

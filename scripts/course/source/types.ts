@@ -4,7 +4,6 @@ import type {
   ChoiceQuestion,
   CodeQuestion,
   ExerciseFormat,
-  RequestStep,
   TestCase,
 } from '../../../core/course/types';
 import type { HttpRequest } from '../../../core/runner/types';
@@ -17,7 +16,6 @@ export interface ExampleSource {
   location: SourceLocation;
   block: ExampleBlock;
   outputVaries: boolean;
-  requests?: RequestStep[];
 }
 
 export interface ChoiceSource {
