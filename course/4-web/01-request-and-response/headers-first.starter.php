@@ -1,0 +1,11 @@
+<?php
+echo "ISLAND FERRY\n";
+header('Content-Type: text/plain');
+
+$path = $_SERVER['REQUEST_URI'];
+$text = 'Every hour';
+if ($path !== '/times') {
+    http_response_code(404);
+    $text = 'Not found';
+}
+echo $text;

@@ -1,0 +1,6 @@
+<?php
+printf(
+    '<p title="%s">%s</p>',
+    htmlspecialchars($seller),
+    htmlspecialchars($item)
+);

@@ -1,0 +1,5 @@
+<?php
+// Make this a template for $songs.
+?>
+<p>No requests</p>
+<li></li>

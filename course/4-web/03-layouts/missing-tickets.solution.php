@@ -1,0 +1,4 @@
+<?php
+foreach ($guests as $guest) {
+    require __DIR__ . '/ticket.php';
+}

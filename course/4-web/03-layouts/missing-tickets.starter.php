@@ -1,0 +1,4 @@
+<?php
+foreach ($guests as $guest) {
+    require_once __DIR__ . 'ticket.php';
+}

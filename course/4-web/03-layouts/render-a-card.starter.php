@@ -1,0 +1,7 @@
+<?php
+function renderCard(
+    string $dish
+): string {
+    // Catch and return the output.
+    return '';
+}

@@ -1,0 +1,6 @@
+<?php
+$town = trim($_GET['town']);
+if ($town === '') {
+    $town = 'Leeds';
+}
+echo 'Weather in ', $town;

@@ -1,0 +1,42 @@
+<?php
+// Practice hash, made at a low cost.
+// Password: wet clay on mondays
+const PASSWORD_HASHES = [
+    'amara' => '$2y$04$pPkg/tOISHJO1'
+        . 'MOVsvss7.FSSKFSqbMA5'
+        . 'XDRzz1XygGQctjUHC1E2',
+];
+
+function signIn(
+    string $name,
+    string $password
+): bool {
+    $name = mb_strtolower($name);
+    $hash = PASSWORD_HASHES[$name] ?? '';
+    if (!password_verify($password, $hash)) {
+        return false;
+    }
+    session_regenerate_id(true);
+    unset($_SESSION['token']);
+    $_SESSION['member'] = $name;
+    return true;
+}
+
+function signOut(): void
+{
+    $_SESSION = [];
+    session_destroy();
+    setcookie(session_name(), '', [
+        'expires' => 1,
+        'path' => '/',
+    ]);
+}
+
+// Redirects if nobody is signed in.
+function requireMember(): string
+{
+    if (!isset($_SESSION['member'])) {
+        redirectTo('/sign-in.php');
+    }
+    return $_SESSION['member'];
+}

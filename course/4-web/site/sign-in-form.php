@@ -1,0 +1,13 @@
+<?php require __DIR__ . '/flash.php'; ?>
+<form method="post">
+  <?= renderTokenField() ?>
+  <label>
+    Name <input name="name">
+  </label>
+  <label>
+    Password
+    <input type="password"
+      name="password">
+  </label>
+  <button>Sign in</button>
+</form>

@@ -1,0 +1,12 @@
+<?php
+require __DIR__ . '/bootstrap.php';
+if (isPost()) {
+    $name = getText($_POST, 'name');
+    $password = $_POST['password'] ?? '';
+    if (is_string($password)
+        && signIn($name, $password)) {
+        redirectTo('/');
+    }
+    setFlash('Wrong name or password.');
+}
+showPage('Sign in', 'sign-in-form.php');
