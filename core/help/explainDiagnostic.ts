@@ -17,6 +17,7 @@ import { TAG_RULES } from './rules/tags';
 import { TEST_CASE_RULES } from './rules/testCases';
 import { VALUE_RULES } from './rules/values';
 import { WEB_RULES } from './rules/web';
+import { WRONG_SYMBOL_RULES } from './rules/wrongSymbols';
 import { getLineCode, type Source } from './source';
 import { renderHelp } from './template';
 import type { ErrorHelp, Finding, HelpRule, RuleContext, TemplateValues } from './types';
@@ -30,6 +31,7 @@ const HELP_RULES: readonly HelpRule[] = [
   ...BRACKET_RULES,
   ...OTHER_LANGUAGE_RULES,
   ...OLD_CODE_RULES,
+  ...WRONG_SYMBOL_RULES,
   ...SYNTAX_RULES,
   ...SANDBOX_RULES,
   ...WEB_RULES,
@@ -37,8 +39,8 @@ const HELP_RULES: readonly HelpRule[] = [
   ...INTEGRATION_RULES,
   ...NAME_RULES,
   ...VALUE_RULES,
-  ...ARRAY_RULES,
   ...FUNCTION_RULES,
+  ...ARRAY_RULES,
   ...OBJECT_RULES,
   ...CLASS_RULES,
   ...GENERAL_RULES,

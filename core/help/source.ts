@@ -90,6 +90,12 @@ export function findLastToken(
   return source.tokens.filter(predicate).pop();
 }
 
+/** For the `while` of a do-while loop, the `{` that opens its body. */
+export function getDoBlock(keyword: CodeToken | undefined): CodeToken | undefined {
+  const brace = hasText(keyword?.previous, '}') ? keyword?.previous?.opener : undefined;
+  return hasText(brace?.previous, 'do') ? brace : undefined;
+}
+
 /** For the `)` that ends a condition or loop header, the keyword before its `(`. */
 export function getHeaderKeyword(token: CodeToken | undefined): CodeToken | undefined {
   const keyword = hasText(token, ')') ? token?.opener?.previous : undefined;

@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 import { describe, expect, it } from 'vitest';
 import { explainRun } from '../../core/help/explainRun';
 import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
-import { getRejectedMutations } from '../support/phpMutations';
+import { findParseErrors } from '../support/phpMutations';
 
 const php = setUpPhp();
 const TIMED_OUT = {
@@ -172,7 +172,7 @@ describe('explainRun', () => {
     const codeArbitrary = fc
       .array(fc.constantFrom(...fragments), { maxLength: 20, size: 'max' })
       .map(parts => ({ code: `<?php ${parts.join('')}` }));
-    const rejected = await getRejectedMutations(
+    const rejected = await findParseErrors(
       php,
       fc.sample(codeArbitrary, { seed: 1, numRuns: 600 }),
     );

@@ -1,8 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { parse } from 'yaml';
+import { explainRun } from '../../core/help/explainRun';
+import { LESSON_IDS } from '../../core/help/lessonIds';
 import { GENERAL_RULES } from '../../core/help/rules/general';
 import samples from '../fixtures/help/samples.json';
 import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
+import { findParseErrors } from '../support/phpMutations';
 
 const php = setUpPhp();
 
@@ -27,9 +32,23 @@ describe('sample mistakes', () => {
 });
 
 describe.each(readHelpFixtures('mistakes'))('mistakes in $name', ({ text }) => {
-  it.each(parse(text))('%#: $expectedText', async ({ code, expectedLine, expectedText }) => {
-    const help = await php.getHelp(code);
+  const mistakes = parse(text);
+  let parseErrors;
+  // One run reports all the parse errors, which saves starting an interpreter for each.
+  beforeAll(async () => {
+    parseErrors = await findParseErrors(php, mistakes);
+  });
+
+  it.each(mistakes)('%#: $expectedText', async ({ code, expectedLine, expectedText }) => {
+    const parseError = parseErrors.find(program => program.code === code);
+    const help = explainRun(code, parseError?.result ?? (await php.run(code)));
     expect(`${help.title} ${help.text}`).toContain(expectedText);
     expect(help.line).toBe(expectedLine);
   });
+});
+
+it('links only to lessons of the course', () => {
+  const paths = readdirSync(join(__dirname, '../../course'), { recursive: true });
+  const directoryIds = paths.map(path => basename(path).replace(/^\d+-/, ''));
+  expect(LESSON_IDS.filter(id => !directoryIds.includes(id))).toEqual([]);
 });

@@ -45,11 +45,11 @@ foreach (json_decode(stream_get_contents(STDIN)) as $code) {
 echo json_encode($errors, JSON_INVALID_UTF8_SUBSTITUTE);`;
 const BATCH_SIZE = 200;
 
-/** Parses `mutations` with real PHP, many to a run, and returns those it rejects with their result. */
-export async function getRejectedMutations(runner, mutations) {
+/** Parses `programs` with real PHP, many to a run, and returns those it rejects with their result. */
+export async function findParseErrors(runner, programs) {
   const rejected = [];
-  for (let start = 0; start < mutations.length; start += BATCH_SIZE) {
-    const batch = mutations.slice(start, start + BATCH_SIZE);
+  for (let start = 0; start < programs.length; start += BATCH_SIZE) {
+    const batch = programs.slice(start, start + BATCH_SIZE);
     const stdin = JSON.stringify(batch.map(({ code }) => code));
     const batchResult = await runner.run(PRINT_PARSE_ERRORS, { stdin });
     JSON.parse(batchResult.stdout).forEach((error, index) => {

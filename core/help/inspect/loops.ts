@@ -1,4 +1,4 @@
-import { hasText, type CodeToken, type Source } from '../source';
+import { getDoBlock, hasText, type CodeToken, type Source } from '../source';
 import type { Finding, RuleContext } from '../types';
 import { getEnclosingFunctions } from './variables';
 
@@ -42,10 +42,7 @@ function getBracketedTokens(opener: CodeToken | undefined): CodeToken[] {
 
 function readLoop(keyword: CodeToken): Loop {
   const header = getBracketedTokens(keyword.next);
-  const blockBefore = hasText(keyword.previous, '}') ? keyword.previous?.opener : undefined;
-  const bodyStart = hasText(blockBefore?.previous, 'do')
-    ? blockBefore
-    : header[header.length - 1]?.next;
+  const bodyStart = getDoBlock(keyword) ?? header[header.length - 1]?.next;
   if (hasText(bodyStart, '{')) return { keyword, header, body: getBracketedTokens(bodyStart) };
 
   const body: CodeToken[] = [];

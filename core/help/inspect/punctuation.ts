@@ -35,6 +35,15 @@ export function findMissingSemicolon(context: RuleContext): Finding | null {
   return startsStatement ? describeGap(token) : null;
 }
 
+export function findMissingCaseColon(context: RuleContext): Finding | null {
+  const finding = findMissingSemicolon(context);
+  const tokens = getLineTokens(context.source, finding?.line ?? 0);
+  const [label] = tokens;
+  const isInSwitch = hasText(getHeaderKeyword(label?.opener?.previous), 'switch');
+  const hasColon = tokens.some(token => hasText(token, ':'));
+  return hasText(label, 'case') && isInSwitch && !hasColon ? finding : null;
+}
+
 /** Finds a missing semicolon before a line that PHP could start to read as a continuation. */
 export function findSemicolonMissingAbove({ source, line }: RuleContext): Finding | null {
   const [token] = getLineTokens(source, line);

@@ -73,6 +73,17 @@ export function findUnescapedQuote({ source, line }: RuleContext): Finding | nul
   return token ? { values: { quote: token.text.charAt(0) } } : null;
 }
 
+/** Finds `"{$name"`: a variable in braces that a quote or a word follows in place of `}`. */
+export function findUnclosedInterpolation({ source, line }: RuleContext): Finding | null {
+  const brace = source.rawTokens.find(
+    ({ text, start, stringStart }) =>
+      text === '{' &&
+      stringStart !== undefined &&
+      /^\{\$[\w>-]+(?:["\\!,.]| \w)/.test(source.code.slice(start, start + CONTEXT_LENGTH)),
+  );
+  return brace && brace.line <= line ? { line: brace.line } : null;
+}
+
 export function findUnclosedHeredoc({ source, line }: RuleContext): Finding | null {
   const token = source.tokens[source.tokens.length - 1];
   const label = /^<<<[ \t]*["']?(\w+)/.exec(token?.text ?? '')?.[1];

@@ -1,4 +1,4 @@
-import { getHeaderKeyword, getLineTokens, hasText, type CodeToken } from '../source';
+import { getDoBlock, getHeaderKeyword, getLineTokens, hasText, type CodeToken } from '../source';
 import type { RuleContext } from '../types';
 
 const UNEXPECTED = /unexpected ([a-z -]+?)(?: "(.*?)(?:\.\.\.)?")?(?:, expecting .*)?$/;
@@ -30,6 +30,7 @@ export function isExpressionBrace(brace: CodeToken | undefined): boolean {
 export function isValueEnd(token: CodeToken | undefined): token is CodeToken {
   if (!token) return false;
   if (hasText(token, ')')) {
+    if (getDoBlock(getHeaderKeyword(token))) return true;
     const isCast = hasText(token.previous, ...CAST_TYPES) && token.opener?.next === token.previous;
     return !isCast && !getHeaderKeyword(token) && !hasText(token.previous, 'set');
   }

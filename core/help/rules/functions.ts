@@ -33,6 +33,14 @@ export const FUNCTION_RULES: HelpRule[] = [
     lessonId: 'transforming-lists',
   },
   {
+    message: /(?:true|bool) given|array offset on true/,
+    inspect: context =>
+      findValueOrigin(context, 'sort', 'rsort', 'usort', 'asort', 'arsort', 'ksort', 'shuffle'),
+    title: '{origin}() does not give back the array',
+    text: 'It changes the array in place and gives back `true`. Call it on a line of its own, then use the same variable.',
+    lessonId: 'sorting',
+  },
+  {
     message: /must be of type string, (?:false|bool) given/,
     inspect: context => findValueOrigin(context, 'fgets', 'readline'),
     title: 'There was no input to read',

@@ -3,6 +3,7 @@ import {
   findEscapedClosingQuote,
   findMissingQuote,
   findUnclosedHeredoc,
+  findUnclosedInterpolation,
   findUnescapedQuote,
 } from '../inspect/strings';
 import type { HelpRule } from '../types';
@@ -14,6 +15,13 @@ export const QUOTE_RULES: HelpRule[] = [
     title: 'A comment is never closed',
     text: 'A comment that starts with `/*` runs until `*/`. Add `*/` where it should end.',
     lessonId: 'comments-and-errors',
+  },
+  {
+    message: PARSE_ERROR,
+    inspect: findUnclosedInterpolation,
+    title: 'A brace in this text is never closed',
+    text: 'A variable that starts with `{` inside text must end with `}`, as in `"Total: {$total}"`.',
+    lessonId: 'strings',
   },
   {
     message: PARSE_ERROR,

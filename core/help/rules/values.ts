@@ -16,7 +16,7 @@ export const VALUE_RULES: HelpRule[] = [
     lessonId: 'converting-types',
   },
   {
-    message: /^A (?:non-numeric|well formed..|non well formed numeric) value/,
+    message: /^A non-numeric value/,
     title: 'This text is not a plain number',
     text: 'It has other characters in it, such as a unit or a comma. Keep only the number, or convert it on purpose with `(int)` or `(float)`.',
     lessonId: 'converting-types',
