@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { CONTENT_COLUMN } from '../ui/Screen';
 
-const HEADER_HEIGHT = 56;
+const HEADER_HEIGHT = 64;
 
 /** Mounted for one run of failures, so after "Hide" it returns with the next run. */
 function FailedWriteNotice() {

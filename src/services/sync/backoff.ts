@@ -1,5 +1,5 @@
 const BASE_DELAY_MS = 1_000;
-export const MAX_DELAY_MS = 60_000;
+const MAX_DELAY_MS = 60_000;
 
 /** Exponential backoff with jitter: between half and all of the delay for `failureCount`. */
 export function getRetryDelay(failureCount: number): number {

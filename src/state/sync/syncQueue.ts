@@ -82,7 +82,10 @@ export function applyPullReply({ records, cursor, certificate }: PullReply): voi
   const { changed, copyKeys } = mergeRecords(findLocalRecord, knownRecords);
   storeRecords(changed);
   markUnsent(copyKeys);
-  if (changed.some(isTombstone)) requeueRefusedRecords();
+  // A deletion elsewhere makes room, and a merge may have changed a refused record itself.
+  if (changed.some(record => isTombstone(record) || getRecordKey(record) in queue.marks)) {
+    requeueRefusedRecords();
+  }
   updateOpenUnitCount();
 
   // For the same certificate the local copy stays: its name may have been changed offline.

@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
-import { getRecordKey } from '../../../core/sync/syncRecord';
-import { createSampleRecords } from '../../../dev/sampleRecords';
+import { createSampleRecords, createStoredRows } from '../../../dev/sampleRecords';
 import { course } from '../../../src/services/course';
-import { serializeRow } from '../../../src/state/storage/rowStore';
 
 export { course };
 
@@ -18,10 +16,7 @@ export function getUnitItems(order, ...excludedKinds) {
  * `course.items`. A later reload keeps what the test has changed since.
  */
 export async function startWithProgress(page, doneItems) {
-  const rows = { hasStarted: serializeRow(true) };
-  for (const record of createSampleRecords(doneItems)) {
-    rows[getRecordKey(record)] = serializeRow(record.value);
-  }
+  const rows = createStoredRows(createSampleRecords(doneItems));
   await page.addInitScript(initialRows => {
     if (window !== window.top || sessionStorage.getItem('isSeeded')) return;
     sessionStorage.setItem('isSeeded', 'true');
