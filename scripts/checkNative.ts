@@ -45,6 +45,9 @@ try {
     reportCheck(`Release bundle for ${platform}`, findBundleProblems(bundle.sourceFiles));
     reportShippedSize(bundle.artifactDirectory);
   }
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

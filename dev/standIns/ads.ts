@@ -13,7 +13,7 @@ function loadPlaceholder(placement: Creative['placement']): Promise<Creative | n
     id: `placeholder-${placement}`,
     placement,
     title: 'Got an idea? Try it out',
-    text: 'The Editor runs real PHP, even with no connection.',
+    text: 'The Editor runs real PHP, even offline.',
     actionLabel: 'Open the Editor',
     link: 'trunkline://editor',
   });

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { isRemoveAdsOfferDue } from '../../../core/ads/adRules';
 import type { Creative } from '../../../core/api/ads';
 import { useDevice } from '../../services/device';
 import { useAdsAllowed } from '../../state/premiumStore';
-import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { CONTENT_COLUMN } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { AdLabel } from './AdLabel';
 import { useOpenAdLink } from './useOpenAdLink';
@@ -14,11 +14,14 @@ import { useOpenAdLink } from './useOpenAdLink';
 /** The only screens that may show a banner. */
 type BannerPlacement = 'path' | 'unit';
 
+// The banner is pinned, so larger text would crowd out the course.
+const MAX_BANNER_FONT_SCALE = 1.3;
+
 const REMOVE_ADS_OFFER: Creative = {
   id: 'remove-ads',
   placement: 'banner',
   title: 'Remove ads',
-  text: 'Pay once for Premium and they’re gone for good.',
+  text: 'Pay once and they’re gone for good.',
   actionLabel: 'See Premium',
   link: 'trunkline://premium',
 };
@@ -49,23 +52,34 @@ export function AdBanner({ placement }: { placement: BannerPlacement }) {
   const openAdLink = useOpenAdLink();
   if (!banner) return null;
   return (
-    <Card
-      label={`Ad: ${banner.title}. ${banner.text} ${banner.actionLabel}`}
-      onPress={() => openAdLink(banner.link)}
-      className="min-h-14 flex-row items-center gap-2 px-3.5 py-2.5"
-    >
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <AdLabel />
-          <Text variant="label" font="bold" numberOfLines={2} className="flex-1">
+    <View className="border-t border-hairline bg-panel">
+      <Pressable
+        role="button"
+        aria-label={`Ad: ${banner.title}. ${banner.text} ${banner.actionLabel}`}
+        onPress={() => openAdLink(banner.link)}
+        className={`${CONTENT_COLUMN} min-h-14 flex-row items-center gap-3 py-2 active:opacity-60`}
+      >
+        <AdLabel />
+        <View className="flex-1">
+          <Text
+            variant="label"
+            font="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >
             {banner.title}
           </Text>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >
+            {banner.text}
+          </Text>
         </View>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {banner.text}
-        </Text>
-      </View>
-      <Icon name={banner.link.startsWith('https:') ? 'arrowSquareOut' : 'caretRight'} size={16} />
-    </Card>
+        <Icon name={banner.link.startsWith('https:') ? 'arrowSquareOut' : 'caretRight'} size={16} />
+      </Pressable>
+    </View>
   );
 }
