@@ -1,9 +1,9 @@
+import type { CourseOutline } from '../core/api/certificate';
 import { registerAccountRoutes } from './account/routes';
 import { registerAdRoutes } from './ads/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { recordCourseVersion } from './certificate/courseVersions';
 import { registerCertificateRoutes } from './certificate/routes';
-import type { CourseOutline } from '../core/api/certificate';
 import type { ServerContext } from './context';
 import { scheduleCleanup } from './database/cleanup';
 import { migrateDatabase } from './database/migrate';

@@ -1,6 +1,7 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import helmet from '@fastify/helmet';
 import fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyTypeProvider,
@@ -11,7 +12,7 @@ import { MAX_BODY_BYTES } from '../../core/api/limits';
 import type { Settings } from '../settings';
 import { ApiError } from './apiError';
 import { sendJsonError } from './errorHandler';
-import { createLoggerOptions, type LogStream } from './logging';
+import { createLoggerOptions, logResponse, type LogStream } from './logging';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -47,6 +48,7 @@ function disableKeepAliveOnClose(app: App): void {
 export async function createApp(settings: Settings, logStream?: LogStream): Promise<App> {
   const app = fastify({
     logger: createLoggerOptions(settings.LOG_LEVEL, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -68,6 +70,7 @@ export async function createApp(settings: Settings, logStream?: LogStream): Prom
     reply.header('Cache-Control', 'no-store');
     done();
   });
+  app.addHook('onResponse', logResponse);
   disableKeepAliveOnClose(app);
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -1,4 +1,4 @@
-import type { FastifyServerOptions } from 'fastify';
+import type { FastifyServerOptions, onResponseHookHandler } from 'fastify';
 
 export interface LogStream {
   write(line: string): void;
@@ -21,3 +21,12 @@ export function createLoggerOptions(
     },
   };
 }
+
+/** One line for each request, in place of Fastify's two. */
+export const logResponse: onResponseHookHandler = (request, reply, done) => {
+  reply.log.info(
+    { req: request, res: reply, responseTime: reply.elapsedTime },
+    'Request completed',
+  );
+  done();
+};
