@@ -10,7 +10,7 @@ export type Method = (typeof METHODS)[number];
 const HEADER_LINE = /^([\w!#$%&'*+.^`|~-]+)\s*:(.*)$/;
 
 export function canHaveBody(method: Method): boolean {
-  return method !== 'GET' && method !== 'DELETE';
+  return method !== 'GET';
 }
 
 function findHeaderName(names: Iterable<string>, name: string): string | undefined {

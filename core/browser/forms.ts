@@ -18,5 +18,8 @@ export function buildFormRequest(
 
 /** The decoded fields of the query string in `path`. */
 export function listQueryFields(path: string): [name: string, value: string][] {
-  return [...new URLSearchParams(path.replace(/^[^?]*/, ''))];
+  const fields: [string, string][] = [];
+  const query = new URLSearchParams(path.replace(/^[^?]*/, ''));
+  query.forEach((value, name) => fields.push([name, value]));
+  return fields;
 }

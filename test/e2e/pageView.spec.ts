@@ -1,4 +1,4 @@
-import { expect, getButton, getText, openTab, test } from './support/app';
+import { expect, getButton, getText, test } from './support/app';
 import { getRequestRows, openAddress, openWebPage } from './support/pageView';
 
 const CART_CODE = `<?php
@@ -44,7 +44,6 @@ test('a request’s sheet shows its headers, cookies, source and query string', 
   await expect(getText(page, 'Set-Cookie: theme=dark')).toBeVisible();
   await expect(getText(page, 'theme: dark')).toBeVisible();
   await expect(getText(page, '<h1>Shop</h1>')).toBeVisible();
-  await openTab(page, 'Request');
   await expect(getText(page, 'name: Ana Ruiz')).toBeVisible();
 });
 
@@ -121,7 +120,7 @@ echo json_encode([
 test('a warning during a request opens error help', async ({ page }) => {
   const webPage = await openWebPage(page, '<h1>Hello <?= $_GET["name"] ?></h1>');
   await expect(webPage.getByRole('heading')).toHaveText('Hello');
-  await page.getByRole('button', { name: 'PHP ran into a problem' }).click();
+  await page.getByRole('button', { name: /Show$/, expanded: false }).click();
   await expect(getButton(page, 'Go to line 1')).toBeVisible();
   await expect(getText(page, 'Undefined array key "name"')).toBeVisible();
 });
@@ -129,6 +128,6 @@ test('a warning during a request opens error help', async ({ page }) => {
 test('a page with a script says that it was not run', async ({ page }) => {
   const webPage = await openWebPage(page, '<h1>Hello <?= $_GET["name"] ?? "" ?></h1>');
   await openAddress(page, '?name=Ana<script>document.body.remove()</script>');
-  await expect(getText(page, 'This page holds a script. It was not run')).toBeVisible();
+  await expect(getText(page, 'A script in this page was not run.')).toBeVisible();
   await expect(webPage.getByRole('heading')).toHaveText('Hello Ana');
 });

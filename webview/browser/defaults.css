@@ -153,7 +153,11 @@
     width: 11em;
   }
 
-  textarea {
+  textarea,
+  :is(label > *, label + *):is(
+    select,
+    input:not([type='checkbox'], [type='radio'], [type='submit'], [type='reset'], [size])
+  ) {
     width: 100%;
   }
 

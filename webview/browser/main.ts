@@ -20,6 +20,6 @@ listenToApp<PageRequest>(request => {
     case 'scrollToFragment':
       return pageFrame.scrollToFragment(request.fragment);
     case 'blur':
-      return pageFrame.blurControl();
+      return pageFrame.blurTextField();
   }
 });

@@ -5,6 +5,16 @@ import { readForm } from './readForm';
 import { sanitizePage } from './sanitizePage';
 
 const CONTROL_SELECTOR = 'a, area, button, input, select, textarea, summary';
+const TEXT_FIELD_TYPES = [
+  'text',
+  'textarea',
+  'email',
+  'number',
+  'password',
+  'search',
+  'tel',
+  'url',
+];
 const UNREADABLE_FILE_MESSAGE = 'That file could not be read. Choose it again.';
 
 function handleClick(event: MouseEvent): void {
@@ -75,8 +85,10 @@ export class PageFrame {
     this.root.scrollTo({ top, left: 0 });
   }
 
-  blurControl(): void {
-    this.root.querySelector<HTMLElement>(':focus')?.blur();
+  /** Leaves a select or date field focused, since its picker is what hid the keyboard. */
+  blurTextField(): void {
+    const field = this.root.querySelector<HTMLInputElement>('input:focus, textarea:focus');
+    if (field && TEXT_FIELD_TYPES.includes(field.type)) field.blur();
   }
 
   private reportHeight(): void {

@@ -90,7 +90,7 @@ export function HtmlPage({
         <StatusStrip
           tone="warning"
           icon="shieldWarning"
-          message="This page holds a script. It was not run here, but a real browser would run it."
+          message="A script in this page was not run."
         />
       )}
       {omissions.hasBlockedResources && !omissions.hasScripts && (

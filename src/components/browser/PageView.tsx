@@ -2,17 +2,19 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createRequestDraft } from '../../../core/browser/composer';
 import type { LoggedExchange } from '../../../core/browser/visitSnapshot';
+import type { HttpRequest } from '../../../core/runner/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { BrowserWindow } from './BrowserWindow';
-import { ComposerSheet, useComposerForm } from './ComposerSheet';
-import { ExchangeSheet } from './ExchangeSheet';
+import { ComposerButtons, ComposerFields, useComposerForm } from './Composer';
+import { ExchangeDetails } from './ExchangeDetails';
 import { ProblemPanel, type HelpActions } from './ProblemPanel';
 import { RequestLog } from './RequestLog';
-import { REQUEST_ROW_HEIGHT } from './RequestRow';
+import { formatRequestLine, REQUEST_ROW_HEIGHT } from './RequestRow';
 import { ResponseView } from './ResponseView';
 import { StatusStrip } from './StatusStrip';
 import { Toolbar } from './Toolbar';
@@ -60,16 +62,46 @@ function Introduction({ onOpenPage }: Pick<PageViewProps, 'onOpenPage'>) {
 /** A small browser for `visit`. It fills its parent. */
 export function PageView({ visit, onOpenPage, ...helpActions }: PageViewProps) {
   const [height, setHeight] = useState(0);
-  const [selectedExchange, setSelectedExchange] = useState<LoggedExchange | null>(null);
-  const [isComposing, setIsComposing] = useState(false);
+  const [sheetContent, setSheetContent] = useState<LoggedExchange | 'composer' | null>(null);
   const composerForm = useComposerForm();
   const isKeyboardOpen = useKeyboardInset() > 0;
   const entry = visit.history.at(-1);
+  const closeSheet = () => setSheetContent(null);
 
-  function editRequest({ request }: LoggedExchange): void {
+  function editRequest(request: HttpRequest): void {
     composerForm.reset(createRequestDraft(request));
-    setSelectedExchange(null);
-    setIsComposing(true);
+    setSheetContent('composer');
+  }
+
+  function sendRequest(request: HttpRequest): void {
+    closeSheet();
+    void visit.controller.sendRequest(request);
+  }
+
+  // Both branches keep one Sheet mounted: iOS cannot present a modal while it dismisses another.
+  function renderSheet(content: LoggedExchange | 'composer') {
+    if (content === 'composer') {
+      const buttons = <ComposerButtons form={composerForm} onSend={sendRequest} />;
+      return (
+        <Sheet title="Compose a request" footer={buttons} onClose={closeSheet}>
+          <ComposerFields form={composerForm} />
+        </Sheet>
+      );
+    }
+    return (
+      <Sheet title={formatRequestLine(content)} onClose={closeSheet}>
+        <ExchangeDetails exchange={content} />
+        {!content.request.uploads && (
+          <Button
+            label="Edit and resend"
+            icon="pencilSimple"
+            tone="secondary"
+            size="small"
+            onPress={() => editRequest(content.request)}
+          />
+        )}
+      </Sheet>
+    );
   }
 
   if (visit.code === null && !visit.isLoading) return <Introduction onOpenPage={onOpenPage} />;
@@ -77,7 +109,7 @@ export function PageView({ visit, onOpenPage, ...helpActions }: PageViewProps) {
     <View className="flex-1 pb-1" onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <BrowserWindow
         className="mx-4 flex-1"
-        toolbar={<Toolbar visit={visit} onCompose={() => setIsComposing(true)} />}
+        toolbar={<Toolbar visit={visit} onCompose={() => setSheetContent('composer')} />}
       >
         <VisitNotice visit={visit} />
         <ProblemPanel outcome={visit.outcome} {...helpActions}>
@@ -91,23 +123,10 @@ export function PageView({ visit, onOpenPage, ...helpActions }: PageViewProps) {
             Math.floor((height * MAX_LOG_FRACTION) / REQUEST_ROW_HEIGHT),
             1,
           )}
-          onSelect={setSelectedExchange}
+          onSelect={setSheetContent}
         />
       )}
-      {selectedExchange && (
-        <ExchangeSheet
-          exchange={selectedExchange}
-          onEdit={() => editRequest(selectedExchange)}
-          onClose={() => setSelectedExchange(null)}
-        />
-      )}
-      {isComposing && (
-        <ComposerSheet
-          form={composerForm}
-          onSend={request => void visit.controller.sendRequest(request)}
-          onClose={() => setIsComposing(false)}
-        />
-      )}
+      {sheetContent && renderSheet(sheetContent)}
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function ProblemPanel({
           <StatusStrip
             tone={run.result.exitOk ? 'warning' : 'error'}
             icon="warning"
-            message={summary}
+            message={!isOpen && run.help ? run.help.title : summary}
           >
             <View className="h-11 justify-center pr-3">
               <Text variant="caption" font="bold" color="info" maxFontSizeMultiplier={1.3}>

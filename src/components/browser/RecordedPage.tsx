@@ -6,12 +6,13 @@ import type { RecordedExchange } from '../../../core/course/lessonBlocks';
 import { splitIntoChunks } from '../../../core/editor/outputChunks';
 import type { Workspace } from '../../../core/runner/types';
 import { WindowDots } from '../code/CodeWindow';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { BodyChunk, BodyPlaceholder } from './BodyText';
 import { BrowserWindow } from './BrowserWindow';
-import { ExchangeSheet } from './ExchangeSheet';
+import { ExchangeDetails } from './ExchangeDetails';
 import { HtmlPage } from './HtmlPage';
-import { RequestRow } from './RequestRow';
+import { formatRequestLine, RequestRow } from './RequestRow';
 import { StatusStrip } from './StatusStrip';
 
 /** One line of text with the page's margins. */
@@ -106,7 +107,12 @@ export function RecordedPage({ exchanges, workspace }: RecordedPageProps) {
         ))}
       </View>
       {selectedExchange && (
-        <ExchangeSheet exchange={selectedExchange} onClose={() => setSelectedExchange(null)} />
+        <Sheet
+          title={formatRequestLine(selectedExchange)}
+          onClose={() => setSelectedExchange(null)}
+        >
+          <ExchangeDetails exchange={selectedExchange} />
+        </Sheet>
       )}
     </View>
   );

@@ -14,6 +14,10 @@ const MAX_FONT_SCALE = 1.3;
 /** A lesson's recording has no `result` or `cookies`. */
 export type ListedExchange = RecordedExchange & Partial<LoggedExchange>;
 
+export function formatRequestLine({ request }: ListedExchange): string {
+  return `${request.method} ${request.path}`;
+}
+
 export function getStatusTone(status: number): Tone {
   if (status >= 500) return 'error';
   if (status >= 400) return 'warning';
@@ -33,8 +37,8 @@ export function RequestRow({
   exchange: ListedExchange;
   onPress: () => void;
 }) {
-  const { request, response, result } = exchange;
-  const requestLine = `${request.method} ${request.path}`;
+  const { response, result } = exchange;
+  const requestLine = formatRequestLine(exchange);
   const cookieSummary = summarizeCookies(exchange);
   return (
     <Pressable

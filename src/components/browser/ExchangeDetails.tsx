@@ -9,16 +9,9 @@ import type { HttpRequest } from '../../../core/runner/types';
 import { formatRunTime } from '../editor/runOutcome';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { BodyChunk } from './BodyText';
 import { getStatusTone, type ListedExchange } from './RequestRow';
-
-const TABS = [
-  { value: 'request', label: 'Request' },
-  { value: 'response', label: 'Response' },
-] as const;
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -74,11 +67,11 @@ function BodySection({ title, kind, text }: TextBody & { title: string }) {
 }
 
 function RequestDetails({ request }: { request: HttpRequest }) {
-  const { path, headers, form = [], uploads = [], body = '' } = request;
+  const { path, headers = {}, form = [], uploads = [], body = '' } = request;
   const json = indentJson(body);
   return (
     <>
-      <FieldSection title="Headers" fields={Object.entries({ Host: 'localhost', ...headers })} />
+      <FieldSection title="Request headers" fields={Object.entries(headers)} />
       <FieldSection title="Query string" fields={listQueryFields(path)} />
       <FieldSection title="Form fields" fields={form} />
       <FieldSection
@@ -88,7 +81,11 @@ function RequestDetails({ request }: { request: HttpRequest }) {
           fileName === '' ? 'no file chosen' : `${fileName} (${contentType})`,
         ])}
       />
-      <BodySection title="Body" kind={json === null ? 'text' : 'json'} text={json ?? body} />
+      <BodySection
+        title="Request body"
+        kind={json === null ? 'text' : 'json'}
+        text={json ?? body}
+      />
     </>
   );
 }
@@ -102,7 +99,7 @@ function ResponseDetails({ exchange }: { exchange: ListedExchange }) {
   return (
     <>
       <BodySection title="PHP says" kind="text" text={result?.stderr ?? ''} />
-      <FieldSection title="Headers" fields={headers} />
+      <FieldSection title="Response headers" fields={headers} />
       <FieldSection
         title="Cookies after this response"
         fields={cookies.map(({ name, value }) => [name, value])}
@@ -112,42 +109,27 @@ function ResponseDetails({ exchange }: { exchange: ListedExchange }) {
           {body.message}
         </Text>
       ) : (
-        <BodySection title={body.kind === 'html' ? 'HTML source' : 'Body'} {...body} />
+        <BodySection title={body.kind === 'html' ? 'HTML source' : 'Response body'} {...body} />
       )}
     </>
   );
 }
 
-interface ExchangeSheetProps {
-  exchange: ListedExchange;
-  onEdit?: () => void;
-  onClose: () => void;
-}
-
-export function ExchangeSheet({ exchange, onEdit, onClose }: ExchangeSheetProps) {
+/** The content of a sheet: what was sent, then what came back. */
+export function ExchangeDetails({ exchange }: { exchange: ListedExchange }) {
   const { request, response, result } = exchange;
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('response');
-  // The tabs are in the footer, where they stay under the thumb as the sheet changes height.
-  const footer = <SegmentedControl label="Details" options={TABS} value={tab} onChange={setTab} />;
   return (
-    <Sheet title={`${request.method} ${request.path}`} footer={footer} onClose={onClose}>
+    <>
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <Badge text={formatStatus(response.status)} tone={getStatusTone(response.status)} />
-        <Text variant="caption" color="muted" className="grow">
-          {result && formatRunTime(result)}
-        </Text>
+        {result && (
+          <Text variant="caption" color="muted">
+            {formatRunTime(result)}
+          </Text>
+        )}
       </View>
-      {tab === 'response' && <ResponseDetails exchange={exchange} />}
-      {tab === 'request' && <RequestDetails request={request} />}
-      {tab === 'request' && onEdit && (
-        <Button
-          label="Edit and resend"
-          icon="pencilSimple"
-          tone="secondary"
-          size="small"
-          onPress={onEdit}
-        />
-      )}
-    </Sheet>
+      <RequestDetails request={request} />
+      <ResponseDetails exchange={exchange} />
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import {
   canHaveBody,
@@ -10,7 +10,6 @@ import {
 } from '../../../core/browser/composer';
 import type { HttpRequest } from '../../../core/runner/types';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -74,26 +73,44 @@ function DraftField({ form, name, ...props }: DraftFieldProps) {
   );
 }
 
-interface ComposerSheetProps {
-  form: ComposerForm;
-  onSend: (request: HttpRequest) => void;
-  onClose: () => void;
+export function ComposerFields({ form }: { form: ComposerForm }) {
+  const { value: method, onChange } = useController({
+    control: form.control,
+    name: 'method',
+  }).field;
+  return (
+    <>
+      <MethodPicker value={method} onChange={onChange} />
+      <DraftField form={form} name="path" label="Path" placeholder="/books/1" />
+      {canHaveBody(method) && (
+        <DraftField form={form} name="body" label="Body" placeholder='{"title": "Emma"}' />
+      )}
+      <DraftField
+        form={form}
+        name="headers"
+        label="Headers, one per line"
+        placeholder="Authorization: Bearer abc123"
+      />
+    </>
+  );
 }
 
-export function ComposerSheet({ form, onSend, onClose }: ComposerSheetProps) {
+interface ComposerButtonsProps {
+  form: ComposerForm;
+  onSend: (request: HttpRequest) => void;
+}
+
+export function ComposerButtons({ form, onSend }: ComposerButtonsProps) {
   const { control } = form;
-  const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
+  const method = useWatch({ control, name: 'method' });
   const { errors } = useFormState({ control });
 
   function submitDraft({ allowInvalidJson }: { allowInvalidJson: boolean }): void {
     form.setValue('allowInvalidJson', allowInvalidJson);
-    void form.handleSubmit(request => {
-      onClose();
-      onSend(request);
-    })();
+    void form.handleSubmit(request => onSend(request))();
   }
 
-  const footer = (
+  return (
     <View className="flex-row gap-2.5">
       {errors.body && canHaveBody(method) && (
         <Button
@@ -110,20 +127,5 @@ export function ComposerSheet({ form, onSend, onClose }: ComposerSheetProps) {
         onPress={() => submitDraft({ allowInvalidJson: false })}
       />
     </View>
-  );
-  return (
-    <Sheet title="Compose a request" footer={footer} onClose={onClose}>
-      <MethodPicker value={method} onChange={setMethod} />
-      <DraftField form={form} name="path" label="Path" placeholder="/books/1" />
-      {canHaveBody(method) && (
-        <DraftField form={form} name="body" label="Body" placeholder='{"title": "Emma"}' />
-      )}
-      <DraftField
-        form={form}
-        name="headers"
-        label="Headers, one a line"
-        placeholder="Authorization: Bearer abc123"
-      />
-    </Sheet>
   );
 }
