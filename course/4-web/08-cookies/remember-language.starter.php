@@ -1,0 +1,20 @@
+<?php
+require __DIR__ . '/helpers.php';
+const GREETINGS = [
+    'en' => 'Welcome',
+    'sw' => 'Karibu',
+    'cy' => 'Croeso',
+];
+$sent = getText($_POST, 'lang');
+
+// Store a choice, or print a greeting.
+
+?>
+<form method="post">
+  <button name="lang" value="en">
+    English</button>
+  <button name="lang" value="sw">
+    Kiswahili</button>
+  <button name="lang" value="cy">
+    Cymraeg</button>
+</form>

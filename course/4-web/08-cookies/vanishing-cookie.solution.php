@@ -1,0 +1,21 @@
+<?php
+require __DIR__ . '/helpers.php';
+const WEEK = 7 * 24 * 60 * 60;
+
+if (isPost()) {
+    setcookie('tour', 'done', [
+        'expires' => time() + WEEK,
+        'path' => '/',
+        'secure' => true,
+        'httponly' => true,
+        'samesite' => 'Lax',
+    ]);
+    redirectTo('/');
+}
+if (isset($_COOKIE['tour'])) {
+    exit('Tour hidden');
+}
+?>
+<form method="post">
+  <button>Skip the tour</button>
+</form>

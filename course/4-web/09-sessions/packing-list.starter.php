@@ -1,0 +1,12 @@
+<?php
+require __DIR__ . '/helpers.php';
+$item = getText($_POST, 'item');
+
+// Add to the list, or print it.
+
+?>
+<form method="post">
+  <label>Item <input name="item">
+  </label>
+  <button>Add</button>
+</form>

@@ -1,0 +1,26 @@
+<?php
+require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
+startSession();
+$uri = $_SERVER['REQUEST_URI'];
+$path = parse_url($uri, PHP_URL_PATH);
+$town = getText($_POST, 'town');
+
+if ($town !== '') {
+    $_SESSION['town'] = $town;
+    redirectTo('/confirm');
+}
+if ($path === '/confirm') {
+    if (!isset($_SESSION['town'])) {
+        redirectTo('/');
+    }
+    $town = $_SESSION['town'];
+    echo 'Deliver to ';
+    exit(escapeHtml($town) . '?');
+}
+?>
+<form method="post">
+  <label>Town <input name="town">
+  </label>
+  <button>Next</button>
+</form>

@@ -1,0 +1,21 @@
+<?php
+require __DIR__ . '/helpers.php';
+session_start();
+$_SESSION['token'] ??=
+    bin2hex(random_bytes(32));
+$token = $_SESSION['token'];
+
+if (isPost()) {
+    $sent = getText($_POST, 'token');
+    if ($sent && $sent !== $token) {
+        http_response_code(403);
+        exit('Refused');
+    }
+    exit('Account closed');
+}
+?>
+<form method="post">
+  <input type="hidden" name="token"
+    value="<?= $token ?>">
+  <button>Close my account</button>
+</form>

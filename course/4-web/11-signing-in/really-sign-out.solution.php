@@ -1,0 +1,23 @@
+<?php
+require __DIR__ . '/helpers.php';
+require __DIR__ . '/csrf.php';
+session_start();
+
+if (isPost()) {
+    requireToken();
+    $_SESSION = [];
+    session_destroy();
+    setcookie(session_name(), '', [
+        'expires' => 1,
+        'path' => '/',
+    ]);
+    redirectTo('/');
+}
+$_SESSION['pages'] ??= 0;
+$_SESSION['pages']++;
+echo 'Pages seen: ', $_SESSION['pages'];
+?>
+<form method="post">
+  <?= renderTokenField() ?>
+  <button>Sign out</button>
+</form>

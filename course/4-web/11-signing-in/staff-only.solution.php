@@ -1,0 +1,12 @@
+<?php
+require __DIR__ . '/helpers.php';
+session_start();
+
+if (!isset($_SESSION['user'])) {
+    redirectTo('/sign-in.php');
+}
+if ($_SESSION['role'] !== 'staff') {
+    http_response_code(403);
+    exit('Staff only');
+}
+echo '<h1>Wages: £8400</h1>';
