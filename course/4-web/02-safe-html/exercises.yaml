@@ -31,54 +31,55 @@
   hint: This spelling of a loop has no braces. The middle blank has to print.
   explanation: A colon opens the block and `endforeach` closes it. `<?=` prints the value, whereas `<?php` alone would print nothing.
 
-- slug: escape-the-advert
+- slug: missing-page
   format: fix
-  title: Escape the advert
+  title: A safe apology
   prompt: |
-    Make a noticeboard's adverts safe.
+    Make a "not found" page safe.
 
-    `$item` and `$seller` are set for you, and the public wrote both. Each must be escaped exactly once. Keep the HTML as it is. For `Pots & pans` from `Jo`:
+    The visitor controls both `$path` and `$browser`, the name that their browser gives. Each must be escaped exactly once. Keep the wording and the status. For the path `/pots&pans`, the HTML should include:
 
     ```text
-    <p title="Jo">Pots &amp; pans</p>
+    No page at /pots&amp;pans
     ```
   cases:
     - name: An ampersand
-      given: $item = 'Pots & pans'; $seller = 'Jo';
-      output: <p title="Jo">Pots &amp; pans</p>
-    - name: Tags in the item
-      given: $item = '<b>Sofa</b>'; $seller = 'Wei';
-      output: <p title="Wei">&lt;b&gt;Sofa&lt;/b&gt;</p>
-    - name: Quotes in the name
-      given: $item = 'Bike'; $seller = '"Big" Al';
-      output: <p title="&quot;Big&quot; Al">Bike</p>
+      requests:
+        - { path: '/pots&pans', expect: { status: 404, bodyContains: ['No page at /pots&amp;pans'] } }
+    - name: A tag in the path
+      requests:
+        - { path: '/%3Cscript%3E', expect: { status: 404, bodyContains: ['No page at /&lt;script&gt;'], bodyOmits: ['<script>'] } }
+    - name: Quotes in the browser's name
+      requests:
+        - path: /sofa
+          headers: { User-Agent: 'The "Big" One' }
+          expect: { bodyContains: ['The &quot;Big&quot; One'], bodyOmits: ['"Big"'] }
   hint: Count how many times each variable passes through `htmlspecialchars()`.
-  explanation: The item was escaped twice, which turned `&` into `&amp;amp;`. The seller was not escaped at all, so a quote could end the attribute early.
+  explanation: The path was escaped twice, which turned `&` into `&amp;amp;`. The browser's name was not escaped at all, so a quote could end the attribute early.
 
-- slug: song-requests
+- slug: breadcrumb-trail
   format: write
-  title: Song requests
+  title: You are here
   prompt: |
-    List the songs that guests asked for.
+    Show visitors where they are in a shop.
 
-    `$songs` is set for you: a list of strings. Print each one, escaped, as an `<li>` on its own line with no indent. If the list is empty, print only `<p>No requests</p>`.
+    The starter splits the path into `$sections`, a list of strings. Print each one, escaped, in an `<li>` of its own. For `/home/pots&pans`:
 
     ```text
-    <li>Salt &amp; Sea</li>
-    <li>Late Bus</li>
+    <li>home</li>
+    <li>pots&amp;pans</li>
     ```
+
+    Print `Front page` only when the list is empty, and no `<li>` with it.
   cases:
-    - name: Two songs
-      given: $songs = ['Salt & Sea', 'Late Bus'];
-      output: "<li>Salt &amp; Sea</li>\n<li>Late Bus</li>"
-    - name: A guest tries a tag
-      given: $songs = ['<script>'];
-      output: <li>&lt;script&gt;</li>
-    - name: An apostrophe
-      given: $songs = ["Ola's Waltz"];
-      output: <li>Ola&#039;s Waltz</li>
-    - name: No songs
-      given: $songs = [];
-      output: <p>No requests</p>
-  hint: The paragraph needs a condition around it, and the list item needs a loop. Give each PHP tag that opens or closes a block its own line.
-  explanation: The `if` prints the paragraph only for an empty list. The loop needs no condition, because it has no rounds when there are no songs.
+    - name: Two sections
+      requests:
+        - { path: '/home/pots&pans', expect: { bodyContains: ['<li', '>home<', '>pots&amp;pans<'], bodyOmits: [Front page] } }
+    - name: A tag in the path
+      requests:
+        - { path: '/%3Cscript%3E', expect: { bodyContains: ['&lt;script&gt;'], bodyOmits: ['<script>'] } }
+    - name: The front page
+      requests:
+        - { path: /, expect: { bodyContains: [Front page], bodyOmits: ['</li>'] } }
+  hint: The paragraph needs a condition around it, and the list item needs a loop.
+  explanation: The `if` prints the paragraph only for an empty list, and the loop repeats the `<li>`. A path is the visitor's text like any other, so each piece is escaped.

@@ -47,25 +47,30 @@
   prompt: |
     Print a ticket for every guest.
 
-    `$guests` is set for you. The script should run `ticket.php` for each guest, but it has two mistakes. For Ifeoma and Lars:
+    The page should run `ticket.php` for each name in `guests.php`, but it has two mistakes. For Ifeoma and Lars:
 
     ```text
     <p>Admit Ifeoma</p>
     <p>Admit Lars</p>
     ```
   files:
+    guests.php: "<?php\nreturn ['Ifeoma', 'Lars'];\n"
     ticket.php: |
-      <p>Admit <?= htmlspecialchars($guest) ?></p>
+      <p>
+        Admit <?= htmlspecialchars($guest) ?>
+      </p>
   cases:
     - name: Two guests
-      given: $guests = ['Ifeoma', 'Lars'];
-      output: "<p>Admit Ifeoma</p>\n<p>Admit Lars</p>"
+      requests:
+        - { path: /, expect: { bodyContains: [Admit Ifeoma, Admit Lars] } }
     - name: A shared ticket
-      given: $guests = ['Mo & Jo'];
-      output: <p>Admit Mo &amp; Jo</p>
+      files: { guests.php: "<?php\nreturn ['Mo & Jo'];\n" }
+      requests:
+        - { path: /, expect: { bodyContains: ['Admit Mo &amp; Jo'], bodyOmits: [Lars] } }
     - name: Three guests
-      given: $guests = ['Yuki', 'Omar', 'Inês'];
-      output: "<p>Admit Yuki</p>\n<p>Admit Omar</p>\n<p>Admit Inês</p>"
+      files: { guests.php: "<?php\nreturn ['Yuki', 'Omar', 'Inês'];\n" }
+      requests:
+        - { path: /, expect: { bodyContains: [Admit Yuki, Admit Omar, Admit Inês] } }
   hint: Read the path in the error message letter by letter. Then ask how often the file is allowed to run.
   explanation: '`__DIR__` has no slash at its end, so the name needs one. A template that repeats needs plain `require`, because `require_once` skips every round after the first.'
 
@@ -75,30 +80,24 @@
   prompt: |
     Return a template's output as a string.
 
-    Finish `renderCard(string $dish): string`. It should run `card.php`, which uses `$dish`, and **return** what that file prints. The function must print nothing itself, and must work each time it is called.
+    Finish `renderCard(string $dish): string`. It should run `card.php`, which uses `$dish`, and **return** what that file prints. The function must print nothing itself, so that the page can put each card inside an `<li>`.
   files:
+    dishes.php: "<?php\nreturn ['Laksa', 'Dal'];\n"
     card.php: |
-      <h2><?= htmlspecialchars($dish) ?></h2>
+      <b><?= htmlspecialchars($dish) ?></b>
   cases:
-    - name: One card
-      call: echo renderCard('Laksa');
-      output: <h2>Laksa</h2>
-    - name: Kept for later
-      call: |
-        $card = renderCard('Rice & peas');
-        echo "Today\n", $card;
-      output: "Today\n<h2>Rice &amp; peas</h2>"
-    - name: Two cards, swapped
-      call: |
-        $first = renderCard('Dal');
-        $second = renderCard('Pho');
-        echo $second, $first;
-      output: "<h2>Pho</h2>\n<h2>Dal</h2>"
+    - name: Two cards
+      requests:
+        - { path: /, expect: { bodyContains: ['<li><b>Laksa</b></li>', '<li><b>Dal</b></li>'] } }
+    - name: Another menu
+      files: { dishes.php: "<?php\nreturn ['Rice & peas'];\n" }
+      requests:
+        - { path: /, expect: { bodyContains: ['<li><b>Rice &amp; peas</b></li>'], bodyOmits: [Laksa] } }
     - name: The template changes
       files:
         card.php: |
           <p><?= htmlspecialchars($dish) ?></p>
-      call: echo renderCard('Mole');
-      output: <p>Mole</p>
+      requests:
+        - { path: /, expect: { bodyContains: ['<li><p>Laksa</p></li>'] } }
   hint: Start collecting before you load the file, and hand back what was collected.
-  explanation: '`ob_start()` catches the template''s output and `ob_get_clean()` returns it. The template sees `$dish` because it is required inside the function.'
+  explanation: "`ob_start()` catches the template's output and `ob_get_clean()` returns it. The template sees `$dish` because it is required inside the function."

@@ -5,3 +5,12 @@ function renderCard(
     // Catch and return the output.
     return '';
 }
+
+$dishes =
+    require __DIR__ . '/dishes.php';
+echo '<ul>';
+foreach ($dishes as $dish) {
+    $card = renderCard($dish);
+    echo "<li>$card</li>";
+}
+echo '</ul>';

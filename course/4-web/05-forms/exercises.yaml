@@ -143,13 +143,13 @@
   prompt: |
     Repair the HTML of this form.
 
-    The PHP is right, but tapping **Save** never shows `Saved: 20 degrees`. Two attributes are missing. Add them, in small letters and double quotes, and leave the rest as it is.
+    The PHP is right, but tapping **Save** never shows `Saved: 20 degrees`. Two attributes are missing. Add them in small letters, and leave the rest as it is.
   files:
     helpers.php: { from: ../site/helpers-05.php }
   cases:
     - name: The form posts
       requests:
-        - { path: /, expect: { bodyContains: ['method="post"'], bodyOmits: [Saved] } }
+        - { path: /, expect: { bodyContains: [method, post], bodyOmits: [Saved] } }
     - name: Sent as it stands
       requests:
         - { path: /, capture: { degrees: { field: degrees } }, expect: { status: 200 } }

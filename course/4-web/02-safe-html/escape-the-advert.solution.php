@@ -1,6 +1,0 @@
-<?php
-printf(
-    '<p title="%s">%s</p>',
-    htmlspecialchars($seller),
-    htmlspecialchars($item)
-);

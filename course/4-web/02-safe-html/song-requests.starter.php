@@ -1,5 +1,0 @@
-<?php
-// Make this a template for $songs.
-?>
-<p>No requests</p>
-<li></li>
