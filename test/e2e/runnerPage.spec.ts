@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { buildWebviewPage } from '../../scripts/buildWebviewPage';
 import { openRunnerPage } from '../../scripts/php/chromiumRunner';
@@ -51,4 +52,24 @@ test('the runner page reports a WebView without DecompressionStream as unsupport
 }) => {
   await page.addInitScript(() => delete window.DecompressionStream);
   await expect(openRunnerPage(page, htmlPath)).rejects.toThrow('unsupported');
+});
+
+test('the runner page starts in a same-origin iframe', async ({ page }) => {
+  await page.route('http://app.test/', route =>
+    route.fulfill({ contentType: 'text/html', body: '<iframe src="runner/index.html"></iframe>' }),
+  );
+  await page.route('http://app.test/runner/*', route =>
+    route.fulfill({
+      path: path.join(path.dirname(htmlPath), path.basename(route.request().url())),
+    }),
+  );
+  await page.goto('http://app.test/');
+  const reply = await page.frames()[1].evaluate(
+    () =>
+      new Promise(postMessage => {
+        window.ReactNativeWebView = { postMessage };
+        window.dispatchEvent(new MessageEvent('message', { data: '{"type":"start"}' }));
+      }),
+  );
+  expect(reply).toBe('{"type":"ready"}');
 });

@@ -56,6 +56,19 @@ describe('input', () => {
     expect(JSON.parse(body)).toEqual({ Host: 'localhost', 'X-Api-Key': 'k' });
   });
 
+  test('provides environment variables', async () => {
+    expect(await getBodies('echo getenv("A"), $_ENV["A"];', ['/'], { env: { A: 'x' } })).toEqual([
+      'xx',
+    ]);
+  });
+
+  test('parses Basic credentials', async () => {
+    const request = { headers: { Authorization: `Basic ${btoa('ana:a:b')}` } };
+    expect(
+      await getBodies('echo "$_SERVER[PHP_AUTH_USER] $_SERVER[PHP_AUTH_PW]";', [request]),
+    ).toEqual(['ana a:b']);
+  });
+
   test('keeps a binary upload that move_uploaded_file() moved', async () => {
     const bodies = await getBodies(
       `if ($_FILES) { move_uploaded_file($_FILES['photo']['tmp_name'], 'saved'); echo $_POST['title'], $_FILES['photo']['name']; }
@@ -108,6 +121,16 @@ describe('responses', () => {
       expect(result.stderr).toMatch(/^(Fatal|Parse) error: .* in index\.php/);
     },
   );
+
+  test('reports warnings and error_log() as a script does', async () => {
+    const [{ result }] = await sendRequests(
+      'echo $a; error_log("[01-Jan-2030 00:00:00 UTC] Saved");',
+      ['/'],
+    );
+    expect(result.stderr).toBe(
+      'Warning: Undefined variable $a in index.php on line 1\n[01-Jan-2030 00:00:00 UTC] Saved\n',
+    );
+  });
 
   test('sends no body for HEAD', async () => {
     expect(await getBodies('echo "page";', [{ method: 'HEAD' }])).toEqual(['']);

@@ -1,6 +1,5 @@
 import { APP_DIRECTORY, SANDBOX_DIRECTORY } from './paths';
 
-const TIMESTAMP = /\[\d\d-[A-Z][a-z]{2}-\d{4} \d\d:\d\d:\d\d [^\]\s]+\] /g;
 const LOG_PREFIX = /PHP (Fatal error|Parse error|Warning|Notice|Deprecated): {2}/g;
 /** The directory in `/app/a.php on line 2`, `/app/a.php:2` and `/app/a.php(2)`. */
 const SOURCE_DIRECTORY = new RegExp(
@@ -10,5 +9,5 @@ const SOURCE_DIRECTORY = new RegExp(
 
 /** Turns PHP's log lines into `Warning: ... in index.php on line 2`. */
 export function formatDiagnostics(stderr: string): string {
-  return stderr.replace(TIMESTAMP, '').replace(LOG_PREFIX, '$1: ').replace(SOURCE_DIRECTORY, ' ');
+  return stderr.replace(LOG_PREFIX, '$1: ').replace(SOURCE_DIRECTORY, ' ');
 }

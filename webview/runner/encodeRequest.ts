@@ -12,7 +12,7 @@ function createBody({ body, form, uploads }: HttpRequest): BodyInit | undefined 
   const formData = new FormData();
   for (const [name, value] of form ?? []) formData.append(name, value);
   for (const { field, fileName, contentType, base64 } of uploads) {
-    const bytes = toUint8Array(base64) as Uint8Array<ArrayBuffer>;
+    const bytes = toUint8Array(base64);
     formData.append(field, new Blob([bytes], { type: contentType }), fileName);
   }
   return formData;

@@ -5,7 +5,9 @@ import { sendRequest } from './sendRequest';
 import type { WorkerJob } from './workerProtocol';
 
 /** Ending a thread frees whatever the garbage collector has left of its instances. */
-const JOBS_PER_WORKER = 100;
+export const JOBS_PER_WORKER = 50;
+/** A new worker loads PHP again, so renewal waits for a pause and never stalls a grading. */
+export const RENEWAL_IDLE_MS = 2000;
 
 export interface Sandbox extends PhpRunner {
   /** Settles when the first instance is ready. Jobs may be sent earlier. */
@@ -18,6 +20,7 @@ export function createSandbox(platform: WorkerPlatform): Sandbox {
   let worker = startPhpWorker(platform);
   let jobCount = 0;
   let isClosed = false;
+  let renewalTimer: ReturnType<typeof setTimeout> | undefined;
   let lastJob: Promise<unknown> = Promise.resolve();
 
   function renewWorker(): void {
@@ -28,10 +31,12 @@ export function createSandbox(platform: WorkerPlatform): Sandbox {
   }
 
   async function executeJob(job: WorkerJob): Promise<JobOutcome> {
+    clearTimeout(renewalTimer);
     try {
       const outcome = await worker.execute(job);
       jobCount += 1;
-      if (outcome.result.timedOut || jobCount >= JOBS_PER_WORKER) renewWorker();
+      if (outcome.result.timedOut) renewWorker();
+      else if (jobCount >= JOBS_PER_WORKER) renewalTimer = setTimeout(renewWorker, RENEWAL_IDLE_MS);
       return outcome;
     } catch (error) {
       renewWorker();
@@ -57,6 +62,7 @@ export function createSandbox(platform: WorkerPlatform): Sandbox {
     },
     close() {
       isClosed = true;
+      clearTimeout(renewalTimer);
       worker.terminate();
     },
   };

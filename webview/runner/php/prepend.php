@@ -3,6 +3,13 @@
 
 require __DIR__ . '/http/functions.php';
 
+if (is_file(__DIR__ . '/database.json')) {
+    $database = json_decode(file_get_contents(__DIR__ . '/database.json'), true);
+    // The semicolon makes empty SQL valid.
+    new PDO("sqlite:/app/{$database['fileName']}")->exec("{$database['sql']}\n;");
+    unset($database);
+}
+
 if (PHP_SAPI === 'cli') {
     function readline(?string $prompt = null): string|false
     {
@@ -10,37 +17,8 @@ if (PHP_SAPI === 'cli') {
         $line = fgets(STDIN);
         return $line === false ? false : rtrim($line, "\r\n");
     }
-} else {
-    function getallheaders(): array
-    {
-        $headers = [];
-        foreach ($_SERVER as $key => $value) {
-            if (preg_match('/^(?|HTTP_(.+)|(CONTENT_TYPE|CONTENT_LENGTH))$/', $key, $match)) {
-                $headers[ucwords(strtolower(strtr($match[1], '_', '-')), '-')] = $value;
-            }
-        }
-        return $headers;
-    }
 
-    function apache_request_headers(): array
-    {
-        return getallheaders();
-    }
-
-    // The WebAssembly SAPI sets these, which `php -S` does not, and leaves Basic credentials unparsed.
-    unset($_SERVER['HTTPS'], $_SERVER['argv']);
-    if (str_starts_with($_SERVER['HTTP_AUTHORIZATION'] ?? '', 'Basic ')) {
-        [$_SERVER['PHP_AUTH_USER'], $_SERVER['PHP_AUTH_PW']] =
-            explode(':', base64_decode(substr($_SERVER['HTTP_AUTHORIZATION'], strlen('Basic '))), 2) + ['', ''];
-    }
-}
-
-if (is_file(__DIR__ . '/database.json')) {
-    $database = json_decode(file_get_contents(__DIR__ . '/database.json'), true);
-    new PDO("sqlite:/app/{$database['fileName']}")->exec("{$database['sql']}\n;");
-    unset($database);
-}
-
-if (is_file(__DIR__ . '/setup.php')) {
     require __DIR__ . '/setup.php';
+} else {
+    require __DIR__ . '/webServer.php';
 }

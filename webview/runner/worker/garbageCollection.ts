@@ -1,14 +1,16 @@
-/** 256 MB, in WebAssembly pages. */
-const RESERVED_PAGE_COUNT = 4096;
+const RESERVED_BYTES = 256 * 1024 * 1024;
+
+const isChromium = 'navigator' in globalThis && navigator.userAgent.includes('Chrome/');
 
 /**
- * A used instance holds over 20 MB until it is collected, and several pile up between collections.
- * Engines schedule a collection by allocated size, and untouched pages take no physical memory.
+ * A used instance holds over 20 MB, and Chromium lets ten or more pile up. It starts a collection
+ * for a large ArrayBuffer, whose untouched pages take no physical memory there.
  */
 export function requestGarbageCollection(): void {
+  if (!isChromium) return;
   try {
-    new WebAssembly.Memory({ initial: RESERVED_PAGE_COUNT, maximum: RESERVED_PAGE_COUNT });
+    new ArrayBuffer(RESERVED_BYTES);
   } catch {
-    // An engine that is short of address space collects garbage before it refuses.
+    // When it is short of address space, V8 collects garbage before it refuses.
   }
 }

@@ -10,6 +10,7 @@ import transport from '../php/http/Transport.php';
 import functions from '../php/http/functions.php';
 import prepend from '../php/prepend.php';
 import serveFile from '../php/serveFile.php';
+import webServer from '../php/webServer.php';
 
 /** The sandbox's own PHP, by path. */
 export const SANDBOX_FILES = {
@@ -25,4 +26,5 @@ export const SANDBOX_FILES = {
   'http/functions.php': functions,
   'prepend.php': prepend,
   'serveFile.php': serveFile,
+  'webServer.php': webServer,
 };

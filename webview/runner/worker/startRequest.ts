@@ -43,6 +43,8 @@ export function startRequest(php: PHP, job: RequestJob): Promise<StreamedPHPResp
   const { scriptName, pathInfo } = resolveRoute(php, decodePath(url.pathname));
   const filePath = APP_DIRECTORY + scriptName;
   const isScript = scriptName.toLowerCase().endsWith('.php');
+  const env = job.workspace?.env ?? {};
+  php.writeFile(`${SANDBOX_DIRECTORY}/env.json`, JSON.stringify(env));
   return php.runStream({
     scriptPath: isScript ? filePath : `${SANDBOX_DIRECTORY}/serveFile.php`,
     relativeUri: url.pathname + url.search,
@@ -50,7 +52,7 @@ export function startRequest(php: PHP, job: RequestJob): Promise<StreamedPHPResp
     method: method as HTTPMethod,
     headers,
     body: body.length > 0 ? body : undefined,
-    env: job.workspace?.env,
+    env,
     $_SERVER: {
       DOCUMENT_ROOT: APP_DIRECTORY,
       REMOTE_ADDR: '127.0.0.1',

@@ -13,7 +13,7 @@ export function createWasmCompiler(): WasmCompiler {
   const writer = writable.getWriter();
   return {
     addChunk({ base64, isLast }) {
-      void writer.write(toUint8Array(base64) as Uint8Array<ArrayBuffer>);
+      void writer.write(toUint8Array(base64));
       if (isLast) void writer.close();
     },
     module: WebAssembly.compileStreaming(

@@ -24,6 +24,8 @@ export function restrictImports(imports: WebAssembly.Imports): WebAssembly.Impor
       getaddrinfo: () => EAI_NONAME,
       // The default unwinds the stack, which crashes in callbacks, generators and destructors.
       emscripten_sleep: blockThread,
+      // set_time_limit()'s timer cannot fire while PHP runs, and would fire during a later job.
+      _setitimer_js: () => 0,
       // `>>> 0` reads the i32 as unsigned.
       emscripten_resize_heap: (byteCount: number) =>
         byteCount >>> 0 <= MAX_HEAP_BYTES && resizeHeap(byteCount),
