@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AccountProvider } from './components/account/AccountProvider';
 import { StorageNotice } from './components/account/StorageNotice';
 import { StoreProvider } from './components/premium/StoreProvider';
+import { ReminderScheduler } from './components/reminders/ReminderScheduler';
 import { AppearanceProvider } from './components/root/AppearanceProvider';
 import { StateLoader } from './components/root/StateLoader';
 import { RunnerProvider } from './components/runner/RunnerProvider';
@@ -50,6 +51,7 @@ export function App({ device, navigationRef }: NavigationProps & { device: Devic
                   </RunnerProvider>
                 </StoreProvider>
               </AccountProvider>
+              <ReminderScheduler />
               <StorageNotice />
               <ToastHost />
             </StateLoader>

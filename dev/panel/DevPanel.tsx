@@ -1,5 +1,7 @@
 import { crashWebFrames } from '../standIns/BrowserWebFrame';
 import { AccountPanel } from './AccountPanel';
+import { DocumentsPanel } from './DocumentsPanel';
+import { RemindersPanel } from './RemindersPanel';
 import { StorePanel } from './StorePanel';
 
 export function DevPanel() {
@@ -7,6 +9,8 @@ export function DevPanel() {
     <>
       <AccountPanel />
       <StorePanel />
+      <RemindersPanel />
+      <DocumentsPanel />
       <h2>WebViews</h2>
       <button onClick={crashWebFrames}>End their process</button>
     </>

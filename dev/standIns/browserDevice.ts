@@ -4,6 +4,7 @@ import { devBackend } from './backend';
 import { devBilling } from './billing';
 import { BrowserGradient } from './BrowserGradient';
 import { BrowserPager } from './BrowserPager';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { BrowserWebFrame } from './BrowserWebFrame';
 import { devDocuments } from './documents';
 import { devReminders } from './reminders';
@@ -27,4 +28,5 @@ export const browserDevice: Device = {
   WebFrame: BrowserWebFrame,
   Pager: BrowserPager,
   Gradient: BrowserGradient,
+  TimePicker: BrowserTimePicker,
 };

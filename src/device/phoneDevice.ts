@@ -9,6 +9,7 @@ import { phoneDocuments } from './documents';
 import { phoneHaptics } from './haptics';
 import { PhoneGradient } from './PhoneGradient';
 import { PhonePager } from './PhonePager';
+import { PhoneTimePicker } from './PhoneTimePicker';
 import { PhoneWebFrame } from './PhoneWebFrame';
 import { phoneReminders } from './reminders';
 import { hideSplash } from './splash';
@@ -31,4 +32,5 @@ export const phoneDevice: Device = {
   WebFrame: PhoneWebFrame,
   Pager: PhonePager,
   Gradient: PhoneGradient,
+  TimePicker: PhoneTimePicker,
 };

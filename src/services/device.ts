@@ -5,6 +5,7 @@ import type { Billing } from './billing';
 import type { Documents } from './documents';
 import type { Reminders } from './reminders';
 import type { KeyValueStorage } from './storage';
+import type { TimePickerProps } from './timePicker';
 import type { TokenStore } from './tokenStore';
 import type { WebFrameProps } from './webFrame';
 
@@ -42,6 +43,7 @@ export interface Device {
   WebFrame: ComponentType<WebFrameProps>;
   Pager: ComponentType<PagerProps>;
   Gradient: ComponentType<GradientProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { LetteringReply, LetteringRequest } from '../../../core/certificate/lettering';
+import type { RequestLettering } from '../../services/certificate/certificateBuilder';
+import { useDevice } from '../../services/device';
+import type { WebFrameHandle } from '../../services/webFrame';
+
+const REPLY_TIMEOUT_MS = 20_000;
+
+interface LetteringJob {
+  id: number;
+  request: LetteringRequest;
+  resolve: (reply: LetteringReply) => void;
+  reject: (error: Error) => void;
+}
+
+/** The caller renders a LetteringFrame for each of `jobs`. */
+export function useLetteringJobs(): { jobs: LetteringJob[]; requestLettering: RequestLettering } {
+  const [jobs, setJobs] = useState<LetteringJob[]>([]);
+  const nextJobId = useRef(0);
+  const requestLettering = useCallback((request: LetteringRequest) => {
+    const id = nextJobId.current++;
+    return new Promise<LetteringReply>((resolve, reject) => {
+      setJobs(pendingJobs => [...pendingJobs, { id, request, resolve, reject }]);
+    }).finally(() => setJobs(pendingJobs => pendingJobs.filter(job => job.id !== id)));
+  }, []);
+  return { jobs, requestLettering };
+}
+
+/** An invisible WebView that settles one job. */
+export function LetteringFrame({ job }: { job: LetteringJob }) {
+  const { WebFrame } = useDevice();
+  const frameRef = useRef<WebFrameHandle>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => job.reject(new Error(`The lettering page sent no reply in ${REPLY_TIMEOUT_MS} ms.`)),
+      REPLY_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [job]);
+
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute left-0 top-0 h-px w-px overflow-hidden"
+    >
+      <WebFrame
+        ref={frameRef}
+        page="lettering"
+        accessibilityLabel="Certificate lettering"
+        onLoad={() => frameRef.current?.postMessage(JSON.stringify(job.request))}
+        onMessage={text => job.resolve(JSON.parse(text) as LetteringReply)}
+        onCrash={() => job.reject(new Error('The process of the lettering page ended.'))}
+      />
+    </View>
+  );
+}
