@@ -3,6 +3,7 @@ import type { PaneTab } from './PaneTabs';
 
 /** Fits the tabs and an error's explanation on a small phone. */
 const MIN_DEFAULT_HEIGHT = 220;
+const MIN_PAGE_HEIGHT = 340;
 
 // Fractions of the workbench's height.
 const MIN_READABLE_FRACTION = 0.25;
@@ -20,8 +21,8 @@ export function usePaneState(initialTab: PaneTab, startsCollapsed: boolean) {
     isOpen: chosenFraction !== 0,
     getHeight: (workbenchHeight: number) => {
       if (chosenFraction !== null) return workbenchHeight * chosenFraction;
-      const fraction = tab === 'page' ? PAGE_FRACTION : DEFAULT_FRACTION;
-      return Math.max(workbenchHeight * fraction, MIN_DEFAULT_HEIGHT);
+      if (tab === 'page') return Math.max(workbenchHeight * PAGE_FRACTION, MIN_PAGE_HEIGHT);
+      return Math.max(workbenchHeight * DEFAULT_FRACTION, MIN_DEFAULT_HEIGHT);
     },
     setHeightFraction: setChosenFraction,
     toggleHeight: () => setChosenFraction(fraction => (fraction === null ? FULL_FRACTION : null)),
