@@ -1,4 +1,4 @@
-import { ENTRY_SCRIPT } from '../paths';
+import { ENTRY_SCRIPT, SANDBOX_DIRECTORY } from '../paths';
 import type { WasmChunk, WorkerCommand, WorkerJob } from '../workerProtocol';
 import { executeJob } from './executeJob';
 import { requestGarbageCollection } from './garbageCollection';
@@ -17,6 +17,8 @@ let warmUpTimer: ReturnType<typeof setTimeout> | undefined;
 async function runEmptyScript(): Promise<void> {
   const { php } = await createPhpInstance(wasmModule);
   php.writeFile(ENTRY_SCRIPT, '');
+  // prepend.php requires setup.php, and an error here would reach the first job's stderr.
+  php.writeFile(`${SANDBOX_DIRECTORY}/setup.php`, '');
   await php.cli(['php', ENTRY_SCRIPT]);
 }
 
