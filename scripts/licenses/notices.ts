@@ -71,10 +71,11 @@ function readStandardText(license: string, author: string): string {
   return licenseText.replace(/<year> <[^>]+>/, () => author);
 }
 
-/** Accepts every form of a manifest's `repository` that names GitHub, including `owner/name`. */
+/** Converts a manifest's `repository`, a Git URL or GitHub's `owner/name`, to a web URL. */
 function getSourceUrl(repository = ''): string | null {
   const slug = /(?:^|github:|github\.com[/:])([\w-]+\/[\w.-]+)/.exec(repository)?.[1];
-  return slug ? `https://github.com/${slug.replace(/\.git$/, '')}` : null;
+  const url = slug ? `https://github.com/${slug}` : /https:\S+/.exec(repository)?.[0];
+  return url?.replace(/\.git$/, '') ?? null;
 }
 
 function readPackageNotice(directory: string): LicenseNotice {

@@ -39,7 +39,7 @@ function getAppOptions(platform: 'android' | 'ios'): BuildOptions {
       [`.${platform}`, '.native', ''].map(suffix => suffix + extension),
     ),
     define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
-    external: ['*/generated/licenses.json', '*/generated/course.json'],
+    external: [...DEVELOPMENT_PACKAGES, '*/generated/licenses.json', '*/generated/course.json'],
     plugins: [importsOnlyPlugin],
   };
 }

@@ -30,7 +30,7 @@ function EmptyJourneyCard() {
     <Card>
       <EmptyState
         title="Your journey starts here"
-        message="One short lesson earns your first XP and starts your streak."
+        message="One short lesson earns your first XP, starts your streak and colours in today."
       >
         {continueItem && (
           <Button

@@ -51,7 +51,7 @@ function PermissionNotice() {
     <Notice
       tone="warning"
       title="Notifications are off"
-      message="To get a daily reminder, allow notifications for Trunkline in your phone’s settings, then come back here."
+      message="To get a daily reminder, allow notifications for Trunkline in your phone’s settings."
     >
       <Button
         label="Open settings"
