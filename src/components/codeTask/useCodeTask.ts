@@ -46,8 +46,8 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
     draftKey: `item:${item.id}`,
     starterCode: question.starterCode,
     scriptOptions,
-    // Later steps may need values captured from earlier responses.
-    requests: firstCase?.requests?.slice(0, 1).map(step => step.request),
+    // Only the first request is sent, which leaves the rest of the visit to the learner.
+    requests: firstCase?.requests?.slice(0, 1),
     initialTab: item.kind === 'exercise' ? 'custom' : 'output',
     startsCollapsed: true,
   });

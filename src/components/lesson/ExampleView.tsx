@@ -53,7 +53,7 @@ export function ExampleView({ example }: { example: ExampleBlock }) {
           </CodeSection>
         )}
       </CodeWindow>
-      {exchanges && <RecordedPage exchanges={exchanges} />}
+      {exchanges && <RecordedPage exchanges={exchanges} workspace={workspace} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { QuizQuestion } from '../../../core/grading/quiz';
 import { ScreenScroll } from '../ui/Screen';
 import { BlankInput } from './BlankInput';
@@ -14,12 +15,14 @@ export function isAnswerComplete(question: QuizQuestion, answers: string[]): boo
 export function QuestionView({ question, ...inputProps }: AnswerInputProps<QuizQuestion>) {
   return (
     <ScreenScroll>
-      <Prompt prompt={question.prompt} />
-      {question.type === 'choice' ? (
-        <ChoiceInput question={question} {...inputProps} />
-      ) : (
-        <BlankInput question={question} {...inputProps} />
-      )}
+      <View testID={`question:${question.id}`} className="gap-3">
+        <Prompt prompt={question.prompt} />
+        {question.type === 'choice' ? (
+          <ChoiceInput question={question} {...inputProps} />
+        ) : (
+          <BlankInput question={question} {...inputProps} />
+        )}
+      </View>
     </ScreenScroll>
   );
 }
