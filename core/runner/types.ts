@@ -73,6 +73,8 @@ export interface HttpExchange {
   request: HttpRequest;
   response: HttpResponse;
   result: RunResult;
+  /** The Cookie header that was sent with `request`, or an empty string. */
+  cookieHeader: string;
   /** The unexpired cookies that the browser holds after this response. */
   cookies: { name: string; value: string }[];
   visit: VisitState;

@@ -1,5 +1,6 @@
-import { expect, getButton, getText, test } from './support/app';
-import { getRequestRows, openAddress, openWebPage } from './support/pageView';
+import { expect, getButton, getText, openScreen, startLearning, test } from './support/app';
+import { getEditorContent } from './support/editor';
+import { getRequestRows, getWebPage, openAddress, openWebPage } from './support/pageView';
 
 const CART_CODE = `<?php
 session_start();
@@ -41,6 +42,7 @@ test('a request’s sheet shows its headers, cookies, source and query string', 
   await openAddress(page, 'localhost/shop?name=Ana Ruiz');
   await getButton(page, 'GET /shop?name=Ana%20Ruiz, 200 OK, 1 cookie').click();
 
+  await expect(getText(page, /^Cookie: theme=dark$/)).toBeVisible();
   await expect(getText(page, 'Set-Cookie: theme=dark')).toBeVisible();
   await expect(getText(page, 'theme: dark')).toBeVisible();
   await expect(getText(page, '<h1>Shop</h1>')).toBeVisible();
@@ -130,4 +132,17 @@ test('a page with a script says that it was not run', async ({ page }) => {
   await openAddress(page, '?name=Ana<script>document.body.remove()</script>');
   await expect(getText(page, 'A script in this page was not run.')).toBeVisible();
   await expect(webPage.getByRole('heading')).toHaveText('Hello Ana');
+});
+
+test('Try it replays a CSRF example up to the page that its lesson shows', async ({ page }) => {
+  await startLearning(page);
+  await openScreen(page, 'Lesson', { itemId: 'csrf-tokens' });
+  await expect(getWebPage(page).getByText('Your change is saved.')).toBeVisible();
+  const recordedText = await getWebPage(page).locator('body').textContent();
+
+  await getButton(page, 'Try it').last().click();
+  await expect(getEditorContent(page)).toBeVisible();
+  await getButton(page, 'Run').click();
+  const pageTab = page.getByRole('tabpanel', { name: 'Page' });
+  await expect(getWebPage(pageTab).locator('body')).toHaveText(recordedText);
 });

@@ -69,6 +69,7 @@ export async function sendRequest(
     request,
     response,
     result: outcome.result,
+    cookieHeader,
     cookies: cookieJar
       .getCookiesSync(url, { allPaths: true })
       .map(cookie => ({ name: cookie.key, value: cookie.value })),

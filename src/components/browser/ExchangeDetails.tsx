@@ -5,7 +5,6 @@ import { indentJson } from '../../../core/browser/json';
 import { classifyBody, formatStatus, type TextBody } from '../../../core/browser/responseBody';
 import { splitIntoChunks } from '../../../core/editor/outputChunks';
 import { formatHeaderName } from '../../../core/grading/describeHttp';
-import type { HttpRequest } from '../../../core/runner/types';
 import { formatRunTime } from '../editor/runOutcome';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -66,12 +65,16 @@ function BodySection({ title, kind, text }: TextBody & { title: string }) {
   );
 }
 
-function RequestDetails({ request }: { request: HttpRequest }) {
+function RequestDetails({ exchange: { request, cookieHeader } }: { exchange: ListedExchange }) {
   const { path, headers = {}, form = [], uploads = [], body = '' } = request;
   const json = indentJson(body);
+  const sentHeaders = new Map(
+    Object.entries(headers).map(([name, value]) => [formatHeaderName(name), value]),
+  );
+  if (cookieHeader) sentHeaders.set('Cookie', cookieHeader);
   return (
     <>
-      <FieldSection title="Request headers" fields={Object.entries(headers)} />
+      <FieldSection title="Request headers" fields={[...sentHeaders]} />
       <FieldSection title="Query string" fields={listQueryFields(path)} />
       <FieldSection title="Form fields" fields={form} />
       <FieldSection
@@ -117,7 +120,7 @@ function ResponseDetails({ exchange }: { exchange: ListedExchange }) {
 
 /** The content of a sheet: what was sent, then what came back. */
 export function ExchangeDetails({ exchange }: { exchange: ListedExchange }) {
-  const { request, response, result } = exchange;
+  const { response, result } = exchange;
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2.5">
@@ -128,7 +131,7 @@ export function ExchangeDetails({ exchange }: { exchange: ListedExchange }) {
           </Text>
         )}
       </View>
-      <RequestDetails request={request} />
+      <RequestDetails exchange={exchange} />
       <ResponseDetails exchange={exchange} />
     </>
   );

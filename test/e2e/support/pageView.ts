@@ -1,11 +1,11 @@
 import { openTab, startLearning } from './app';
 import { runCode } from './editor';
 
-/** The document that the Page view, or a lesson's first recorded page, renders. */
-export function getWebPage(page) {
-  return page
+/** The document that the Page view, or a lesson's last recorded page, renders. */
+export function getWebPage(container) {
+  return container
     .locator('iframe[title="Web page"]:visible')
-    .first()
+    .last()
     .contentFrame()
     .frameLocator('iframe');
 }
