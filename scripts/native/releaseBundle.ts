@@ -48,7 +48,6 @@ export function buildReleaseBundle(
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${rootDirectory}`,
     `--assets-dest=${artifactDirectory}`,
   ]);
   const hermescArgs = [
@@ -65,7 +64,9 @@ export function buildReleaseBundle(
 
   const { sources } = v.parse(sourceMapSchema, JSON.parse(readText(sourceMapPath)));
   return {
-    sourceFiles: sources.map(source => source.replaceAll(path.sep, '/')),
+    sourceFiles: sources.map(source =>
+      path.relative(rootDirectory, source).replaceAll(path.sep, '/'),
+    ),
     artifactDirectory,
   };
 }

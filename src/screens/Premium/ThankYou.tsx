@@ -20,8 +20,7 @@ export function ThankYou() {
           Thank you
         </Text>
         <Text color="body" className="max-w-dialog text-center">
-          The ads are gone for good. On a new phone, use Restore purchases in Settings to bring
-          Premium with you.
+          The ads are gone for good. On a new phone, just use Restore purchases in Settings.
         </Text>
       </ScreenScroll>
     </Screen>
