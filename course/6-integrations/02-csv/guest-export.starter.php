@@ -1,0 +1,7 @@
+<?php
+function printCsv(array $rows): void
+{
+    foreach ($rows as $row) {
+        echo implode(',', $row), "\n";
+    }
+}

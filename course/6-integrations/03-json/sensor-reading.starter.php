@@ -1,0 +1,5 @@
+<?php
+function readHumidity(string $json): ?int
+{
+    // Decode, then check the value.
+}

@@ -1,0 +1,7 @@
+<?php
+function countDaysLate(
+    string $due,
+    string $now,
+): int {
+    $dueAt = new DateTimeImmutable($due);
+}

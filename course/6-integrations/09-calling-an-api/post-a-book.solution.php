@@ -1,0 +1,22 @@
+<?php
+function postBook(
+    string $path,
+    array $book,
+): array {
+    $type = 'application/json';
+    $content = json_encode($book);
+    $context = stream_context_create([
+        'http' => [
+            'method' => 'POST',
+            'header' => "Content-Type: $type",
+            'content' => $content,
+            'timeout' => 3,
+            'ignore_errors' => true,
+        ],
+    ]);
+    $body = file_get_contents(
+        "https://api.trunkline.test$path",
+        context: $context,
+    );
+    return json_decode($body, true);
+}

@@ -1,0 +1,5 @@
+<?php
+function searchTitles(string $text): array
+{
+    $api = 'https://api.trunkline.test';
+}

@@ -1,0 +1,4 @@
+CREATE TABLE gifts (
+  event_id TEXT PRIMARY KEY NOT NULL,
+  pence INTEGER NOT NULL
+);

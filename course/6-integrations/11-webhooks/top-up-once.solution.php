@@ -1,0 +1,31 @@
+<?php
+$db = new PDO('sqlite:wallet.db');
+
+function applyTopUp(
+    PDO $db,
+    string $eventId,
+    int $pence,
+): bool {
+    $record = $db->prepare(
+        'INSERT INTO events VALUES (?)
+         ON CONFLICT DO NOTHING',
+    );
+    $credit = $db->prepare(
+        'UPDATE wallet
+         SET pence = pence + ?',
+    );
+
+    $db->beginTransaction();
+    try {
+        $record->execute([$eventId]);
+        $isNew = $record->rowCount() === 1;
+        if ($isNew) {
+            $credit->execute([$pence]);
+        }
+        $db->commit();
+        return $isNew;
+    } catch (Throwable $error) {
+        $db->rollBack();
+        throw $error;
+    }
+}

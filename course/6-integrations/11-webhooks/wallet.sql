@@ -1,0 +1,7 @@
+CREATE TABLE events (
+  id TEXT PRIMARY KEY NOT NULL
+);
+CREATE TABLE wallet (
+  pence INTEGER NOT NULL
+);
+INSERT INTO wallet VALUES (0);

@@ -1,0 +1,13 @@
+<?php
+require __DIR__ . '/sender.php';
+$db = new PDO('sqlite:choir.db');
+
+$jobs = $db->query(
+    "SELECT * FROM outbox
+     WHERE status = 'waiting' ORDER BY id",
+)->fetchAll();
+$update = $db->prepare(
+    'UPDATE outbox SET status = ?,
+     tries = tries + 1 WHERE id = ?',
+);
+

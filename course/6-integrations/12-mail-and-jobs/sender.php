@@ -1,0 +1,14 @@
+<?php
+// A stand-in: prints and sends nothing.
+// Addresses at down.example always fail.
+function printMail(
+    string $to,
+    string $subject,
+): void {
+    if (str_contains($to, '@down.example')) {
+        throw new RuntimeException(
+            'Mail server is down',
+        );
+    }
+    echo "$subject to $to\n";
+}

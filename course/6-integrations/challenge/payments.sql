@@ -1,0 +1,4 @@
+CREATE TABLE payments (
+  id TEXT PRIMARY KEY NOT NULL,
+  cents INTEGER NOT NULL
+);
