@@ -30,8 +30,7 @@
     ___($stream, 'Gate 9');
     ___($stream);
     echo fgets($stream);
-  blanks: [[fwrite, fputs], [rewind]]
-  wrongChips: [fclose, file_put_contents, fgets]
+  blanks: [[fwrite, fputs, fprintf], [rewind]]
   output: Gate 9
   hint: Where is the stream's position after a write?
   explanation: '`fwrite()` leaves the position at the end. `rewind()` moves it to the start, where `fgets()` finds the text.'

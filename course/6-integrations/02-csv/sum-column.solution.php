@@ -3,7 +3,9 @@ $file = fopen('gifts.csv', 'r');
 $total = 0;
 
 $names = fgetcsv($file, escape: '');
-while ($row = fgetcsv($file, escape: '')) {
+while (
+    $row = fgetcsv($file, escape: '')
+) {
     if ($row === [null]) {
         continue;
     }

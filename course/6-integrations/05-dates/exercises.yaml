@@ -44,7 +44,7 @@
   prompt: |
     Show the deadline on the customer's clock.
 
-    `formatDeadline($arrived, $zoneName)` should return the moment 48 hours after `$arrived`, in the named zone, like `12 Jan 10:00`. At present it returns the arrival time.
+    `formatDeadline($arrived, $zoneName)` should add 48 hours to `$arrived`, which is in UTC, and then show that moment in the named zone, like `12 Jan 10:00`. At present it returns the arrival time.
   cases:
     - name: London in winter
       call: |

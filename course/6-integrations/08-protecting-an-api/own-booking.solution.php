@@ -13,7 +13,8 @@ $select = $db->prepare(
      WHERE hash = ?',
 );
 
-$select->execute([hash('sha256', $token)]);
+$hash = hash('sha256', $token);
+$select->execute([$hash]);
 $client = $select->fetchColumn();
 if ($client === false) {
     header('WWW-Authenticate: Bearer');

@@ -1,8 +1,10 @@
 <?php
 const API = 'https://api.trunkline.test';
 
-function setPrice(int $id, int $pence): ?int
-{
+function setPrice(
+    int $id,
+    int $pence,
+): ?int {
     $token = getenv('BOOKS_TOKEN');
     $curl = curl_init(API . "/books/$id");
     curl_setopt_array($curl, [

@@ -8,7 +8,8 @@ function postBook(
     $context = stream_context_create([
         'http' => [
             'method' => 'POST',
-            'header' => "Content-Type: $type",
+            'header' =>
+                "Content-Type: $type",
             'content' => $content,
             'timeout' => 3,
             'ignore_errors' => true,

@@ -7,7 +7,8 @@ function postBook(
     $content = http_build_query($book);
     $context = stream_context_create([
         'http' => [
-            'header' => "Content-Type: $type",
+            'header' =>
+                "Content-Type: $type",
             'content' => $content,
             'timeout' => 3,
             'ignore_errors' => true,

@@ -1,6 +1,7 @@
 <?php
-function searchTitles(string $text): array
-{
+function searchTitles(
+    string $text,
+): array {
     $api = 'https://api.trunkline.test';
     $query = http_build_query(['q' => $text]);
     $context = stream_context_create([

@@ -1,5 +1,6 @@
 <?php
-function searchTitles(string $text): array
-{
+function searchTitles(
+    string $text,
+): array {
     $api = 'https://api.trunkline.test';
 }

@@ -1,8 +1,9 @@
 <?php
 require __DIR__ . '/fake.php';
 
-function sendWithRetry(callable $send): int
-{
+function sendWithRetry(
+    callable $send,
+): int {
     $waitMs = 5;
     for ($try = 1; $try <= 3; $try++) {
         $status = $send();

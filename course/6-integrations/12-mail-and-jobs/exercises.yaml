@@ -51,7 +51,7 @@
   prompt: |
     Stop header injection in a contact form.
 
-    `buildHeaders($email, $subject)` should return `null` if `$email` isn't a valid address, or if `$subject` contains `\r` or `\n`. Otherwise it returns the two lines as it does now.
+    `buildHeaders($email, $subject)` should return `null` if `$email` isn't a valid address, or if either value contains `\r` or `\n`. Otherwise it returns the two lines as it does now.
   cases:
     - name: An honest message
       call: echo buildHeaders('uma@example.com', 'Altos');
@@ -67,11 +67,16 @@
         var_dump(buildHeaders($email, "Hi\nBcc: x"));
         var_dump(buildHeaders($email, "Hi\rBcc: x"));
       output: "NULL\nNULL"
+    - name: A break inside quotes
+      call: |
+        $email = '"a\\' . "\n" . 'b"@example.com';
+        var_dump(buildHeaders($email, 'Hi'));
+      output: 'NULL'
     - name: Not an address
       call: var_dump(buildHeaders('uma', 'Hi'));
       output: 'NULL'
-  hint: '`filter_var()` knows what an address looks like. For the subject, look for each of the two characters.'
-  explanation: '`FILTER_VALIDATE_EMAIL` turns away the address with a header attached. Some mail servers treat a lone `\n` or `\r` as a line''s end, so the subject may hold neither.'
+  hint: '`filter_var()` knows what an address looks like. Then look in both values for each of the two characters.'
+  explanation: '`FILTER_VALIDATE_EMAIL` isn''t enough by itself, because it accepts some quoted addresses that hold a line break. A lone `\n` or `\r` can end a line, so neither value may contain one.'
 
 - slug: drain-outbox
   format: write

@@ -7,9 +7,10 @@ function buildHeaders(
         $email,
         FILTER_VALIDATE_EMAIL,
     );
+    $text = $email . $subject;
     if (
         $address === false
-        || preg_match('/[\r\n]/', $subject)
+        || preg_match('/[\r\n]/', $text)
     ) {
         return null;
     }

@@ -6,7 +6,8 @@ function sendResult(
     int $status,
     string $result,
 ): never {
-    sendJson($status, ['result' => $result]);
+    $reply = ['result' => $result];
+    sendJson($status, $reply);
 }
 
 if ($_SERVER['REQUEST_URI'] === '/total') {
