@@ -1,0 +1,7 @@
+<?php
+function formatVisit(
+    ?DateTimeImmutable $visit
+): string {
+    return $visit?->format('j F')
+        ?? 'Never';
+}

@@ -1,0 +1,6 @@
+<?php
+function formatVisit(
+    ?DateTimeImmutable $visit
+): string {
+    return $visit->format('j F');
+}

@@ -1,0 +1,8 @@
+<?php
+function getDueDate(
+    string $start,
+    int $days
+): string {
+    // Use a DateTimeImmutable.
+
+}

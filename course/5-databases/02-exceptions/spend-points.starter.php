@@ -1,0 +1,8 @@
+<?php
+function spendPoints(
+    int $balance,
+    int $cost
+): int {
+    // Throw, or return what is left.
+
+}

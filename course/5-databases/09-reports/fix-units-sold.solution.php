@@ -1,0 +1,15 @@
+<?php
+require __DIR__ . '/db.php';
+
+function getUnitsOrdered(
+    PDO $db,
+    int $productId
+): int {
+    $select = $db->prepare('
+        SELECT SUM(quantity)
+        FROM order_items
+        WHERE product_id = ?
+    ');
+    $select->execute([$productId]);
+    return $select->fetchColumn() ?? 0;
+}

@@ -1,0 +1,6 @@
+<?php
+require __DIR__ . '/db.php';
+
+printRows($db, '
+
+');

@@ -1,0 +1,19 @@
+<?php
+require __DIR__ . '/db.php';
+
+function exchangeItem(
+    PDO $db,
+    int $oldId,
+    int $newId
+): bool {
+    $add = $db->prepare('UPDATE products
+        SET stock = stock + ?
+        WHERE id = ?');
+    try {
+        $add->execute([1, $oldId]);
+        $add->execute([-1, $newId]);
+        return true;
+    } catch (PDOException) {
+        return false;
+    }
+}

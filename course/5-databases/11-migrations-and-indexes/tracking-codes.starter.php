@@ -1,0 +1,5 @@
+<?php
+require __DIR__ . '/db.php';
+
+// Add the column, then the index.
+

@@ -1,0 +1,19 @@
+<?php
+require __DIR__ . '/db.php';
+
+function saveCity(
+    PDO $db,
+    int $id,
+    string $city
+): void {
+    $city = htmlspecialchars(
+        $city, ENT_NOQUOTES
+    );
+    $update = $db->prepare('
+        UPDATE customers SET city = ?
+        WHERE id = ?
+    ');
+    $update->execute(
+        [addslashes($city), $id]
+    );
+}

@@ -1,0 +1,20 @@
+<?php
+require __DIR__ . '/db.php';
+
+function sumPrices(
+    PDO $db,
+    array $names
+): int {
+    if ($names === []) {
+        return 0;
+    }
+    $marks = implode(', ', array_fill(
+        0, count($names), '?'
+    ));
+    $select = $db->prepare("
+        SELECT SUM(price) FROM products
+        WHERE name IN ($marks)
+    ");
+    $select->execute($names);
+    return $select->fetchColumn() ?? 0;
+}
