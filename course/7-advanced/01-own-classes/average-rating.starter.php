@@ -1,0 +1,13 @@
+<?php
+class Rating
+{
+    public function addStars(int $n): void
+    {
+
+    }
+
+    public function getAverage(): ?float
+    {
+
+    }
+}

@@ -1,0 +1,15 @@
+<?php
+readonly class Recipe
+{
+    public function __construct(
+        public string $name,
+        public int $servings,
+        public int $grams,
+    ) {}
+
+    public function withServings(
+        int $n,
+    ): Recipe {
+
+    }
+}

@@ -1,0 +1,9 @@
+<?php
+enum Stage
+{
+    case Todo;
+    case Doing;
+    case Done;
+
+    // Add getNext() here.
+}

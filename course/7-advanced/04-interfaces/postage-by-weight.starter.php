@@ -1,0 +1,6 @@
+<?php
+interface Postage
+{
+    public function getCents(int $grams): int;
+}
+
