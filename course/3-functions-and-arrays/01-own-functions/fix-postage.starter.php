@@ -1,0 +1,8 @@
+<?php
+function getPostage($grams)
+{
+    if ($grams <= 500) {
+        echo 3;
+    }
+    echo 7;
+}

@@ -1,0 +1,3 @@
+<?php
+// Define formatDuration($minutes).
+

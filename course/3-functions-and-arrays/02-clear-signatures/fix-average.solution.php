@@ -1,0 +1,7 @@
+<?php
+function getMidpoint(
+    float $low,
+    float $high
+): float {
+    return ($low + $high) / 2;
+}

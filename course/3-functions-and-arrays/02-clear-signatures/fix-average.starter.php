@@ -1,0 +1,7 @@
+<?php
+function getMidpoint(
+    int $low,
+    int $high
+): int {
+    return ($low + $high) / 2;
+}

@@ -1,0 +1,9 @@
+<?php
+function formatWeight(
+    float $amount,
+    string $unit = "kg",
+    int $decimals = 1
+): string {
+    return number_format($amount, $decimals)
+        . " $unit";
+}

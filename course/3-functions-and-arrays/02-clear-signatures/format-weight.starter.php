@@ -1,0 +1,6 @@
+<?php
+function formatWeight(
+    float $amount
+): string {
+
+}

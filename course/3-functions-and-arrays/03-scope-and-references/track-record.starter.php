@@ -1,0 +1,5 @@
+<?php
+function recordJump(int $length): int
+{
+
+}

@@ -1,0 +1,7 @@
+<?php
+function countActiveDays(
+    array $steps,
+    int $goal
+): int {
+
+}

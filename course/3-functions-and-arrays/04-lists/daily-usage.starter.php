@@ -1,0 +1,5 @@
+<?php
+function getUsage(array $readings): array
+{
+
+}

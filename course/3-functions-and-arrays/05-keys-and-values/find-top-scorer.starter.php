@@ -1,0 +1,6 @@
+<?php
+function findWinner(
+    array $scores
+): ?string {
+
+}

@@ -1,0 +1,6 @@
+<?php
+function groupGuests(
+    array $guests
+): array {
+
+}

@@ -1,0 +1,5 @@
+<?php
+function sumShifts(array $shifts): array
+{
+
+}
