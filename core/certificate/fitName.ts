@@ -1,9 +1,9 @@
 /** The space for the name on the certificate, in points. */
-export const NAME_BOX = { width: 660, height: 96 };
+export const NAME_BOX = { width: 660, height: 88 };
 export const MAX_NAME_FONT_SIZE = 56;
 export const NAME_LINE_HEIGHT = 1.25;
 
-const MAX_TWO_LINE_FONT_SIZE = 32;
+const MAX_TWO_LINE_FONT_SIZE = 30;
 /** Below this size, a break inside a word reads better than smaller type. */
 const MIN_WHOLE_WORD_FONT_SIZE = 15;
 

@@ -75,6 +75,11 @@ test.each(EMBEDDED_FONT_NAMES)('%s reads back as text', async name => {
   expect((await readPdf(await buildPdf(name))).text).toContain(name);
 });
 
+test('a reissue reads back a letter that was only a glyph component before', async () => {
+  await buildPdf('Žofia Ÿ');
+  expect((await readPdf(await buildPdf('Zofia Y'))).text).toContain('Zofia Y');
+});
+
 test('the font subset keeps the outline of every character of the name', async () => {
   const name = EMBEDDED_FONT_NAMES.join(' ');
   const font = fontkit.create(await readFile('src/assets/fonts/Pretendard-Bold.ttf'));

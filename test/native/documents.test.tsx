@@ -1,36 +1,6 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
 import { phoneDocuments } from '../../src/device/documents';
 
-// Only the native modules are mocked, so the JavaScript of both libraries runs.
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  const nativeModules = {
-    ReactNativeBlobUtil: {
-      getConstants: () => ({ CacheDir: '/cache', MainBundleDir: '/Trunkline.app' }),
-      addListener: () => {},
-      removeListeners: () => {},
-      fetchBlob: () => {},
-      fetchBlobForm: () => {},
-      readFile: jest.fn(async () => 'Zm9udA=='),
-      writeFile: jest.fn(async () => 4),
-      exists: jest.fn((_path, callback) => callback(true, true)),
-      unlink: jest.fn((_path, callback) => callback(null)),
-      presentPreview: jest.fn(async () => [null]),
-      actionViewIntent: jest.fn(async () => true),
-      copyToMediaStore: jest.fn(async () => 'content://media/external/downloads/1'),
-    },
-    RNShare: {
-      getConstants: () => ({}),
-      isBase64File: async () => false,
-      open: jest.fn(async () => ({ success: true, message: '' })),
-    },
-  };
-  return {
-    get: name => nativeModules[name] ?? registry.get(name),
-    getEnforcing: name => nativeModules[name] ?? registry.getEnforcing(name),
-  };
-});
-
 const nativeFiles = TurboModuleRegistry.get('ReactNativeBlobUtil');
 const nativeShare = TurboModuleRegistry.get('RNShare');
 const file = { name: 'certificate.pdf', base64: 'JVBERg==' };

@@ -8,8 +8,6 @@ import { Linking, Platform } from 'react-native';
 import { PhoneTimePicker } from '../../src/device/PhoneTimePicker';
 import { phoneReminders } from '../../src/device/reminders';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-
 let platform;
 
 beforeEach(() => {

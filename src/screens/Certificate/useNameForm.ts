@@ -60,7 +60,9 @@ export function useNameForm(issuedName: string, builder: CertificateBuilder) {
     isEdited: field.value !== issuedName,
     isSubmitting: formState.isSubmitting,
     submitError: formState.errors.root?.message,
-    submitForm: () => void handleSubmit(submitName)(),
+    submitForm: () => {
+      if (!formState.isSubmitting) void handleSubmit(submitName)();
+    },
     discardEdit: () => {
       reset({ name: issuedName }, { keepDirtyValues: false });
       Keyboard.dismiss();

@@ -21,6 +21,7 @@ function SourceButton({ url }: { url: string }) {
       icon="arrowSquareOut"
       tone="secondary"
       size="small"
+      className="grow"
       onPress={openSource}
     />
   );
@@ -57,7 +58,13 @@ function InterpreterCard({ onReadLicense }: { onReadLicense: () => void }) {
         This product includes PHP software, freely available from php.net/software.
       </Text>
       <View className="mt-1 flex-row flex-wrap gap-2">
-        <Button label="Read the GPL" tone="secondary" size="small" onPress={onReadLicense} />
+        <Button
+          label="Read the GPL"
+          tone="secondary"
+          size="small"
+          className="grow"
+          onPress={onReadLicense}
+        />
         <SourceButton url={notices.interpreter.sourceUrl} />
       </View>
     </Card>

@@ -34,7 +34,7 @@ const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 const CENTER_X = PAGE.width / 2;
-const NAME_CENTER_Y = 226;
+const NAME_CENTER_Y = 223;
 /** Pretendard's capital height, as a fraction of the font size. */
 const CAP_HEIGHT = 0.71;
 const UNIT_SPACING = 102;

@@ -32,10 +32,20 @@ export interface PdfRenderer {
 /** pdf-lib does not position glyphs, which marks, joiners and conjoining Hangul letters need. */
 const NEEDS_SHAPING_PATTERN = /[\p{M}\p{Default_Ignorable_Code_Point}\u1100-\u11ff]/u;
 
-/** Substituted glyphs can extract as other characters, and pdf-lib discards all positioning. */
-function getFontFeatures() {
-  return { calt: false, ccmp: false, liga: false, kern: false, mark: false, mkmk: false };
-}
+/** OpenType features that are slow to parse and of no use here: pdf-lib discards positioning. */
+const DISABLED_FEATURES = [
+  'calt',
+  'ccmp',
+  'clig',
+  'liga',
+  'locl',
+  'frac',
+  'numr',
+  'dnom',
+  'kern',
+  'mark',
+  'mkmk',
+];
 
 function parseColor(hexColor: string): Color {
   const readChannel = (start: number) => parseInt(hexColor.slice(start, start + 2), 16) / 255;
@@ -83,6 +93,7 @@ export async function createPdfRenderer(
     readFont('bold'),
     readFont('mono'),
   ]);
+  // Never embedded: subsetting caches glyphs without their code points, which breaks later text.
   const nameFont = fontkit.create(boldBytes);
 
   function canPrintName(name: string): boolean {
@@ -103,8 +114,8 @@ export async function createPdfRenderer(
     pdf.setCreator('Trunkline');
     pdf.setLanguage('en-GB');
     pdf.registerFontkit(fontkit);
-    const embedFont = (bytes: Uint8Array) =>
-      pdf.embedFont(bytes, { subset: true, features: getFontFeatures() });
+    const features = Object.fromEntries(DISABLED_FEATURES.map(tag => [tag, false]));
+    const embedFont = (bytes: Uint8Array) => pdf.embedFont(bytes, { subset: true, features });
     const fonts = {
       regular: await embedFont(regularBytes),
       bold: await embedFont(boldBytes),
