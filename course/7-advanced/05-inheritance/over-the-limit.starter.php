@@ -1,0 +1,7 @@
+<?php
+// Declare TooHeavy here.
+
+function checkBag(int $kilos): void
+{
+
+}

@@ -1,0 +1,16 @@
+<?php
+class Length
+{
+    public function __construct(
+        private int $seconds,
+    ) {}
+
+    public function __toString(): string
+    {
+        return sprintf(
+            '%d:%02d',
+            intdiv($this->seconds, 60),
+            $this->seconds % 60,
+        );
+    }
+}

@@ -1,0 +1,7 @@
+<?php
+const PREFIX = 'Shop\\';
+
+function findPath(string $class): ?string
+{
+
+}

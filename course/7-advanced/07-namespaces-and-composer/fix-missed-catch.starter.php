@@ -1,0 +1,16 @@
+<?php
+namespace App;
+
+function readTheme(string $json): string
+{
+    try {
+        $settings = json_decode(
+            $json,
+            true,
+            flags: JSON_THROW_ON_ERROR,
+        );
+        return $settings['theme'] ?? 'light';
+    } catch (JsonException $error) {
+        return 'light';
+    }
+}

@@ -1,0 +1,8 @@
+<?php
+function makeBatches(
+    iterable $items,
+    int $size,
+): Generator {
+    $batch = [];
+
+}

@@ -1,0 +1,6 @@
+<?php
+function checkRule(callable $isValid): bool
+{
+    // One easy score is not enough.
+    return $isValid(5);
+}

@@ -1,0 +1,7 @@
+<?php
+function upgradeHash(
+    string $typed,
+    string $old,
+): ?string {
+
+}

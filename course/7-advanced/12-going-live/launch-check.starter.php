@@ -1,0 +1,11 @@
+<?php
+const REQUIRED = [
+    'display_errors' => '0',
+    'log_errors' => '1',
+    'expose_php' => '0',
+];
+
+function findProblems(array $actual): array
+{
+
+}
