@@ -1,0 +1,5 @@
+<?php
+function joinNames(array $names): string
+{
+
+}

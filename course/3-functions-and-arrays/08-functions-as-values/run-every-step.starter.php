@@ -1,0 +1,7 @@
+<?php
+function applySteps(
+    string $text,
+    array $steps
+): string {
+
+}

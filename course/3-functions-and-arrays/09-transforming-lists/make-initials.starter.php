@@ -1,0 +1,6 @@
+<?php
+function getInitials(
+    string $name
+): string {
+
+}

@@ -1,0 +1,6 @@
+<?php
+function listProducts(
+    array $products
+): array {
+
+}

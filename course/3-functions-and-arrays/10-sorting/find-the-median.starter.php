@@ -1,0 +1,5 @@
+<?php
+function getMedian(array $prices): float
+{
+
+}

@@ -1,0 +1,5 @@
+<?php
+function rankTeams(array $rows): array
+{
+
+}

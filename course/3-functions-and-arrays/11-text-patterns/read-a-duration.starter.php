@@ -1,0 +1,5 @@
+<?php
+function findMinutes(string $text): ?int
+{
+
+}

@@ -1,0 +1,5 @@
+<?php
+function getDepth(array $menu): int
+{
+
+}
