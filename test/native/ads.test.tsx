@@ -30,7 +30,7 @@ function ScreenWithAds() {
   return (
     <>
       <AdBanner placement="path" />
-      <Button title="Leave quiz" onPress={showInterstitial} />
+      <Button title="Leave quiz" onPress={() => showInterstitial(jest.fn())} />
     </>
   );
 }

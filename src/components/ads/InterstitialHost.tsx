@@ -10,6 +10,8 @@ import { AdLabel } from './AdLabel';
 
 interface Interstitial {
   creative: Creative;
+  onClose: () => void;
+  /** Called after `onClose`. */
   onAction: () => void;
 }
 
@@ -22,10 +24,11 @@ export function openInterstitial(interstitial: Interstitial): void {
 }
 
 function closeInterstitial(): void {
+  const { interstitial } = useInterstitialStore.getState();
   useInterstitialStore.setState({ interstitial: null });
+  interstitial?.onClose();
 }
 
-/** Mounted at the root, because the quiz that opens an interstitial closes at the same moment. */
 export function InterstitialHost() {
   const interstitial = useInterstitialStore(state => state.interstitial);
   if (!interstitial) return null;

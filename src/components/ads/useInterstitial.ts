@@ -9,9 +9,10 @@ import { useOpenAdLink } from './useOpenAdLink';
 
 /**
  * Preloads an interstitial and returns a function that shows it if the ad rules allow. The function
- * never waits: an ad that has not loaded by then is skipped.
+ * skips an ad that has not loaded yet. It calls `onDone` once no ad is showing, so that none covers
+ * the next screen.
  */
-export function useInterstitial(): () => void {
+export function useInterstitial(): (onDone: () => void) => void {
   const { ads } = useDevice();
   const adsAllowed = useAdsAllowed();
   const openAdLink = useOpenAdLink();
@@ -21,11 +22,11 @@ export function useInterstitial(): () => void {
     if (adsAllowed) void ads.interstitial().then(setCreative);
   }, [ads, adsAllowed]);
 
-  return () => {
+  return onDone => {
     const now = Date.now();
     const { lastInterstitialAt } = useDeviceStore.getState();
-    if (!adsAllowed || !creative || !isInterstitialDue(lastInterstitialAt, now)) return;
+    if (!adsAllowed || !creative || !isInterstitialDue(lastInterstitialAt, now)) return onDone();
     updateDeviceSettings({ lastInterstitialAt: now });
-    openInterstitial({ creative, onAction: () => openAdLink(creative.link) });
+    openInterstitial({ creative, onClose: onDone, onAction: () => openAdLink(creative.link) });
   };
 }

@@ -27,18 +27,13 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>) {
     setOutcome(current => current ?? newOutcome);
   }
 
-  function leaveQuiz(navigate: () => void) {
-    showInterstitial();
-    navigate();
-  }
-
   if (outcome) {
     return (
       <QuizResult
         outcome={outcome}
         onRetake={() => setOutcome(null)}
-        onContinue={() => leaveQuiz(openNextScreen)}
-        onClose={() => leaveQuiz(() => navigation.goBack())}
+        onContinue={() => showInterstitial(openNextScreen)}
+        onClose={() => showInterstitial(() => navigation.goBack())}
       />
     );
   }
