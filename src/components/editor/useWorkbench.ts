@@ -26,6 +26,8 @@ export interface WorkbenchOptions {
   scriptOptions?: ScriptOptions;
   /** When given, Run treats the code as a web page and starts its visit with these requests. */
   requests?: RequestStep[];
+  /** Whether code that looks like a web page runs as one. The course says which of its code is. */
+  detectsWebPages?: boolean;
   initialTab?: PaneTab;
   startsCollapsed?: boolean;
 }
@@ -38,6 +40,7 @@ export function useWorkbench({
   starterCode,
   scriptOptions = {},
   requests,
+  detectsWebPages = false,
   initialTab = 'output',
   startsCollapsed = false,
 }: WorkbenchOptions) {
@@ -64,7 +67,7 @@ export function useWorkbench({
     if (requests) return true;
     // Only the learner's own choice can have put a plain script in the Page tab.
     if (pane.tab === 'page' && !isWebPage(visit.code ?? '')) return true;
-    return !scriptOptions.setupCode && !scriptOptions.testCode && isWebPage(code);
+    return detectsWebPages && isWebPage(code);
   }
 
   async function runCode(): Promise<void> {

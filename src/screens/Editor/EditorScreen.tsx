@@ -44,6 +44,7 @@ export function EditorScreen() {
   const workbench = useWorkbench({
     draftKey: EDITOR_DRAFT_KEY,
     starterCode: getSourceCode(source),
+    detectsWebPages: true,
   });
   const [codeToSave, setCodeToSave] = useState<string | null>(null);
   const openedSnippet = source.kind === 'snippet' ? source.snippet : null;
