@@ -156,7 +156,7 @@
     - { output: dry, feedback: 'Index 1 is the second element, and that is the one removed.' }
   explanation: Only the keys 0 and 2 are left, so `??` supplies its fallback.
 
-- slug: swap-by-unpacking
+- slug: unpack-by-key
   format: choice
   lesson: rows-of-data
   prompt: What does this script print?

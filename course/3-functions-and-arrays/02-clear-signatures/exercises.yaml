@@ -41,7 +41,7 @@
   hint: Look at what the calls pass in, and at both values that can come back.
   explanation: The code is a `string`. The result is a whole number or `null`, which is written `?int`.
 
-- slug: fix-average
+- slug: fix-midpoint
   format: fix
   title: The lost half
   prompt: |

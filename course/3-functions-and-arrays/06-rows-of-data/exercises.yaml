@@ -52,7 +52,7 @@
   hint: Which variable does the loop change, and which one is returned?
   explanation: '`$row` is a copy that is replaced on the next round. Taking the index and writing to `$rows[$index][''stock'']` changes the array that is returned.'
 
-- slug: total-an-invoice
+- slug: total-a-timesheet
   format: write
   title: Two totals at once
   prompt: |

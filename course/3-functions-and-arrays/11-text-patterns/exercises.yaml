@@ -52,7 +52,7 @@
   prompt: |
     Find a duration in a walking guide.
 
-    `findMinutes($text)` looks for digits, a small `h` and exactly two more digits, such as `2h15`, anywhere in the text. Return that duration in minutes as an int, or `null` if there is none.
+    `findMinutes($text)` looks for digits, a small `h` and two more digits, such as `2h15`, anywhere in the text. Return that duration in minutes as an int, or `null` if there is none.
 
     `'About 2h15 uphill'` gives 135.
   cases:
