@@ -1,0 +1,3 @@
+<?php
+// $crates and $crateKg are set.
+

@@ -1,0 +1,3 @@
+<?php
+$days = (int) fgets(STDIN);
+

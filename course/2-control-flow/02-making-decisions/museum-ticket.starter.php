@@ -1,0 +1,3 @@
+<?php
+// $age is set for you.
+

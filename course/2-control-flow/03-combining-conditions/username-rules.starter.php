@@ -1,0 +1,3 @@
+<?php
+// $name is set for you.
+

@@ -1,0 +1,8 @@
+<?php
+if (empty($typed)) {
+    echo "No code\n";
+} elseif ($typed == "0420") {
+    echo "Open\n";
+} else {
+    echo "Wrong\n";
+}

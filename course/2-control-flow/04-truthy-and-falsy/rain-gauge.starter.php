@@ -1,0 +1,3 @@
+<?php
+// $rain is an int or null.
+

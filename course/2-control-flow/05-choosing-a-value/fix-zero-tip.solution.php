@@ -1,0 +1,3 @@
+<?php
+$tip = $percent ?? 10;
+echo "Tip: $tip%\n";

@@ -1,0 +1,3 @@
+<?php
+// $name and $seats may be null.
+

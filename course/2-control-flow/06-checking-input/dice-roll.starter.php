@@ -1,0 +1,3 @@
+<?php
+$answer = trim(fgets(STDIN));
+

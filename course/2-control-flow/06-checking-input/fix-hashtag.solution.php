@@ -1,0 +1,7 @@
+<?php
+$offset = strpos($post, "#");
+if ($offset !== false) {
+    echo "Tag at $offset\n";
+} else {
+    echo "No tag\n";
+}

@@ -1,0 +1,7 @@
+<?php
+$offset = strpos($post, "#");
+if ($offset) {
+    echo "Tag at $offset\n";
+} else {
+    echo "No tag\n";
+}

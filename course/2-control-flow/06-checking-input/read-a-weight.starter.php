@@ -1,0 +1,3 @@
+<?php
+// $weight is set for you.
+

@@ -1,0 +1,4 @@
+<?php
+// $button and $track are set.
+
+echo "Track $track\n";

@@ -1,0 +1,3 @@
+<?php
+// Input: the month's number.
+

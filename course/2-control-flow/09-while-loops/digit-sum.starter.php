@@ -1,0 +1,3 @@
+<?php
+// $number is set for you.
+

@@ -1,0 +1,9 @@
+<?php
+$present = 0;
+$length = strlen($marks);
+for ($i = 0; $i < $length; $i++) {
+    if ($marks[$i] === "P") {
+        $present++;
+    }
+}
+echo "Present: $present\n";

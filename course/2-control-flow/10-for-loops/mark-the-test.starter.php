@@ -1,0 +1,3 @@
+<?php
+// $key and $answers are set.
+

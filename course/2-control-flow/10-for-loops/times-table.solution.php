@@ -1,0 +1,5 @@
+<?php
+for ($row = 1; $row <= $rows; $row++) {
+    $product = $row * $table;
+    echo "$row x $table = $product\n";
+}

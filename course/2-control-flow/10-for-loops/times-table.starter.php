@@ -1,0 +1,3 @@
+<?php
+// $table and $rows are set.
+

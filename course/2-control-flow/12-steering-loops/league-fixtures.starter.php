@@ -1,0 +1,3 @@
+<?php
+// $teams is set for you.
+
