@@ -75,11 +75,15 @@
     Complete `upgradeHash()`. `$old` is an MD5 hash from the database. If `$typed` is the right password, return a new hash of it from `password_hash()`. Otherwise return null.
 
     Compare exactly: some different MD5 hashes look like equal numbers to `==`.
+
+    Pass `$options` on as the third argument of `password_hash()`. A test uses it to ask for a quick hash, and a live site leaves it empty.
   cases:
     - name: The right password
       call: |
         $old = md5('tulip-77');
-        $new = upgradeHash('tulip-77', $old);
+        $new = upgradeHash(
+            'tulip-77', $old, ['cost' => 4],
+        );
         var_dump(
             password_verify('tulip-77', $new),
         );

@@ -2,6 +2,7 @@
 function upgradeHash(
     string $typed,
     string $old,
+    array $options = [],
 ): ?string {
     if (!hash_equals($old, md5($typed))) {
         return null;
@@ -9,5 +10,6 @@ function upgradeHash(
     return password_hash(
         $typed,
         PASSWORD_DEFAULT,
+        $options,
     );
 }

@@ -2,6 +2,7 @@
 function upgradeHash(
     string $typed,
     string $old,
+    array $options = [],
 ): ?string {
 
 }
