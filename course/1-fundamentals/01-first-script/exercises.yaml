@@ -60,13 +60,16 @@
   prompt: |
     Print a notice for the harbour.
 
-    It has two lines. Match the capital letters too:
+    Use `echo` to print these two lines. Match the capital letters too:
 
     ```text
     Next ferry
     Pier 4
     ```
   printOnly: true
+  require:
+    - any: [echo, print]
+      message: Print the notice with `echo`, after the opening tag `<?php`.
   cases:
     - name: The notice
       output: |

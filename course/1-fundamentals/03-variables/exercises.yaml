@@ -43,7 +43,7 @@
   prompt: |
     Repair the parcel message.
 
-    `$firstName` and `$locker` are already set for you, as shown above the editor. Don't assign them yourself: each check runs your script with different values.
+    `$firstName` and `$locker` are already set for you, as shown above the editor. Don't assign them yourself: each test runs your script with different values.
 
     For Noor and locker 14, it should print:
 
@@ -78,7 +78,7 @@
 
     `$early` and `$late` hold the names of two nurses who are trading shifts. Make each variable hold the other's name. You may add a variable of your own.
 
-    Print nothing yourself. After your script, the check prints both variables.
+    Print nothing yourself. After your script, each test prints both variables.
   cases:
     - name: Ines and Kofi
       given: |-

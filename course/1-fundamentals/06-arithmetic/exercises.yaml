@@ -32,7 +32,7 @@
     $eggs = 20;
     $eggs ___ 9;
     echo $eggs ___ 6;
-  blanks: [['+='], ['%']]
+  blanks: [['+=', '= $eggs +', '= 20 +'], ['%', '%=']]
   output: '5'
   hint: The first operator has to store its result as well as work it out. The second is related to division.
   explanation: After `+=`, there are 29 eggs. Four boxes take 24 of them, and `%` gives the remaining 5.

@@ -67,7 +67,9 @@
   prompt: |
     Add up two readings from a scale.
 
-    `$bag` and `$box` are set for you, as text such as `"18.5 kg"` and `"4kg"`. Print their total weight, without causing a warning:
+    `$bag` and `$box` are set for you, as text. Each has a weight in kilograms at the front, and any words may follow it. A reading with no number, such as `"none"`, counts as 0.
+
+    Print the total without causing a warning. For `"18.5 kg"` and `"4kg"`:
 
     ```text
     22.5 kg

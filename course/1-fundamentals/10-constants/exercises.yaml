@@ -43,20 +43,23 @@
   prompt: |
     Make the script use its constant.
 
-    `$price` is set for you. Keep the `const` line, and repair the two places that should use `POSTAGE`, so that there is no warning. For a price of 30, print:
+    The constant `POSTAGE` and the variable `$price` are set for you. Repair the two places that should use `POSTAGE`, so that there is no warning. For postage of 4 and a price of 30, print:
 
     ```text
     Postage: 4
     Total: 34
     ```
   noWarnings: true
-  require:
-    - any: [const POSTAGE]
-      message: Keep the line that creates `POSTAGE` with `const`.
   cases:
-    - { name: A jumper, given: $price = 30;, output: "Postage: 4\nTotal: 34" }
-    - { name: A coat, given: $price = 125;, output: "Postage: 4\nTotal: 129" }
-    - { name: A free sample, given: $price = 0;, output: "Postage: 4\nTotal: 4" }
+    - name: A jumper
+      given: "const POSTAGE = 4;\n$price = 30;"
+      output: "Postage: 4\nTotal: 34"
+    - name: A heavy coat
+      given: "const POSTAGE = 9;\n$price = 125;"
+      output: "Postage: 9\nTotal: 134"
+    - name: A free sample
+      given: "const POSTAGE = 2;\n$price = 0;"
+      output: "Postage: 2\nTotal: 2"
   hint: The script treats the constant as a variable twice, in two different ways.
   explanation: With a dollar sign, `$POSTAGE` is an undefined variable. Inside quotes, `POSTAGE` is plain text. A constant is used bare and outside the quotes.
 
@@ -68,13 +71,19 @@
 
     Create `NIGHT` with the value 18, the price of one night, and `FEE` with the value 5, charged once for each booking. Use `const` or `define()`.
 
-    `$nights` is set for you. For 3 nights, print:
+    `$nights` is set for you. Work out the total with the constants' names, not their numbers. For 3 nights, print:
 
     ```text
     Total: 59
     ```
 
-    One check reads your two constants by name.
+    One test reads your two constants by name.
+  require:
+    - any: [const, define]
+      message: Create `NIGHT` and `FEE` with `const` or `define()`. A name with a dollar sign is a variable.
+  forbid:
+    - any: ['* 18', '18 *', '*= 18', '+ 5', '5 +', '+= 5']
+      message: Write `NIGHT` and `FEE` in the sum, in place of 18 and 5.
   cases:
     - { name: Three nights, given: $nights = 3;, output: 'Total: 59' }
     - { name: One night, given: $nights = 1;, output: 'Total: 23' }
