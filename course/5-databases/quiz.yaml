@@ -216,9 +216,9 @@
   format: choice
   lesson: related-tables
   prompt: |
-    What is missing?
+    Why is this foreign key not enforced?
 
-    `customer_id` has a `REFERENCES` rule, yet SQLite accepts an order for a customer who doesn't exist.
+    `customer_id` has a `REFERENCES` rule, yet SQLite accepts an order for a customer who doesn't exist. Choose what is missing.
   options:
     - { text: '`PRAGMA foreign_keys = ON`', correct: true }
     - { text: A `JOIN` in the `INSERT` statement, feedback: A join reads related rows. It enforces nothing. }
@@ -322,9 +322,9 @@
   format: choice
   lesson: migrations-and-indexes
   prompt: |
-    How should you correct it?
+    How should you correct a misnamed column?
 
-    Migration 4 gave a column the wrong name, and it has already run on the live site.
+    The name came from migration 4, which has already run on the live site.
   options:
     - { text: Add a migration that renames it, correct: true }
     - { text: Edit migration 4 and deploy again, feedback: 'The live database has recorded 4 as done, so it would skip the edit.' }

@@ -45,7 +45,7 @@
 
     Every locker must have a `member`, and no `member` may appear twice. Change the table's definition so that the database enforces both.
 
-    The cases use `tryInsert()`, which prints `Saved` or `Refused`.
+    The tests use `tryInsert()`, which prints `Saved` or `Refused`.
   files:
     insert.php: &insert |
       <?php
@@ -89,7 +89,7 @@
     - `code` is text. It is required, and no two may be the same.
     - `percent` is an integer. It is required, and must be from 1 to 50.
 
-    SQL joins two tests with `AND`. The cases use `tryInsert()`, which prints `Saved` or `Refused`.
+    SQL joins two conditions with `AND`. The tests use `tryInsert()`, which prints `Saved` or `Refused`.
   files:
     insert.php: *insert
   cases:

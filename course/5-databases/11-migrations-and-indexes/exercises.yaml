@@ -43,7 +43,7 @@
   prompt: |
     Make each migration run only once.
 
-    `runMigrations()` works the first time and crashes the second. After running a migration, it should add that number to the `version` column of the `migrations` table.
+    `runMigrations()` works the first time and crashes the second. After running a migration, it should add that number to the `version` column of the `migrations` table. A migration that fails must not be recorded.
   database: ../shop.sql
   files:
     db.php: { from: ../db.php }
@@ -68,6 +68,18 @@
         printRows($db, '
             SELECT version FROM migrations');
       output: "Applied 7\n7"
+    - name: A failure is not recorded
+      call: |
+        try {
+            runMigrations($db, [1 => 'BAD SQL']);
+        } catch (PDOException) {
+            if ($db->inTransaction()) {
+                $db->rollBack();
+            }
+        }
+        printRows($db, '
+            SELECT COUNT(*) FROM migrations');
+      output: '0'
   hint: The function reads the version table. Does anything write to it?
   explanation: Inserting the number in the same transaction means that a change and its record are saved together.
 

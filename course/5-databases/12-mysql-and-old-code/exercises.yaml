@@ -9,7 +9,7 @@
     - { text: It needs `utf8mb4` for four-byte characters, correct: true }
     - { text: The text must go through `htmlspecialchars()` first, feedback: 'That is for printing HTML, and it leaves emoji as they are.' }
     - { text: Placeholders can't carry emoji, feedback: A placeholder can carry any text that the connection's character set allows. }
-  hint: An accented letter takes two bytes. An emoji takes more.
+  hint: Both characters take the same route through PHP. What differs when they are stored?
   explanation: MySQL's `utf8` stops at three bytes a character. Use `utf8mb4` for both the tables and the connection.
 
 - slug: translate-calls

@@ -6,6 +6,7 @@ function saveCity(
     int $id,
     string $city
 ): void {
+    // Escapes &, < and > only.
     $city = htmlspecialchars(
         $city, ENT_NOQUOTES
     );

@@ -8,12 +8,13 @@ function sumPrices(
     if ($names === []) {
         return 0;
     }
-    $marks = implode(', ', array_fill(
-        0, count($names), '?'
-    ));
+    $placeholders = implode(
+        ', ',
+        array_fill(0, count($names), '?')
+    );
     $select = $db->prepare("
         SELECT SUM(price) FROM products
-        WHERE name IN ($marks)
+        WHERE name IN ($placeholders)
     ");
     $select->execute($names);
     return $select->fetchColumn() ?? 0;
