@@ -89,5 +89,13 @@
     - name: Outside the directory
       call: var_dump(readTitle('../private'));
       output: 'NULL'
-  hint: Check the name with a pattern before you build the path. One read from a stream gives one line.
+    - name: A name with a digit
+      files: { recipes/dal2.txt: Unfinished draft }
+      call: var_dump(readTitle('dal2'));
+      output: 'NULL'
+    - name: A name with a capital
+      files: { recipes/Stew.txt: Unfinished draft }
+      call: var_dump(readTitle('Stew'));
+      output: 'NULL'
+  hint: Check the whole name with a pattern before you touch the file. One read from a stream gives one line.
   explanation: '`is_file()` alone is no defence, because `recipes/../private.txt` really exists. The pattern keeps dots and slashes out of the path.'

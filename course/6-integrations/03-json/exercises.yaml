@@ -25,7 +25,9 @@
     $json = '{"highs":[18,21]}';
     $forecast = ___($json, ___);
     echo $forecast['highs'][1];
-  blanks: [[json_decode], ['true', 'associative: true']]
+  blanks:
+    - [json_decode]
+    - ['true', '1', 'associative: true', 'flags: JSON_OBJECT_AS_ARRAY']
   output: '21'
   hint: Without its second argument, this function returns an object.
   explanation: With `true`, `json_decode()` turns each JSON object into an array, so square brackets work at every level.
@@ -36,7 +38,7 @@
   prompt: |
     Return proper JSON for a clinic's free times.
 
-    `encodeSlots($doctor, $hours)` keeps the hours from 12 onwards, and returns compact JSON like `{"doctor":"Rao","hours":[14,16]}`.
+    `encodeSlots($doctor, $hours)` keeps the hours from 12 onwards, and returns compact JSON like `{"doctor":"Rao","hours":[14,16]}`, with the keys in that order.
 
     `hours` must always be a JSON array, and a quote in the name must not break the text.
   cases:

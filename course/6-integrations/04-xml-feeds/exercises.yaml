@@ -76,7 +76,7 @@
 
     `show.xml` holds elements like `<episode minutes="25"><title>Bees</title></episode>` directly under its root.
 
-    Print each one of 30 minutes or less on its own line, as `Bees (25 min)`. If the XML is broken, print only `Feed unavailable`.
+    Print each one of 30 minutes or less on its own line, as `Bees (25 min)`. If the XML is broken, print only `Feed unavailable`. A show with no episodes isn't broken, and prints nothing.
   cases:
     - name: Short and long
       files:
@@ -97,8 +97,11 @@
             <title>Salt &amp; ice</title>
           </episode></show>
       output: Salt & ice (30 min)
+    - name: No episodes yet
+      files: { show.xml: '<show/>' }
+      output: ''
     - name: Cut short
       files: { show.xml: '<show><episode' }
       output: Feed unavailable
   hint: Deal with a failed load first. In the loop, turn the attribute into a number before you compare it.
-  explanation: The length is an attribute and the title is an element. The parser has already turned `&amp;` back into `&`.
+  explanation: The length is an attribute and the title is an element. The parser has already turned `&amp;` back into `&`. An empty `<show/>` is falsy, so only `=== false` tells it from broken XML.

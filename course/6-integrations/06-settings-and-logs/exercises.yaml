@@ -55,6 +55,10 @@
       env: { SMS_KEY: live-55e }
       call: echo hideKey('Key live-55e refused');
       output: Key [hidden] refused
+    - name: The key appears twice
+      env: { SMS_KEY: k72 }
+      call: echo hideKey('Sent k72, k72 expired');
+      output: Sent [hidden], [hidden] expired
     - name: A harmless message
       env: { SMS_KEY: test-1 }
       call: echo hideKey('Timed out');

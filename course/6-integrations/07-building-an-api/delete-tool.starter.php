@@ -6,10 +6,10 @@ $uri = $_SERVER['REQUEST_URI'];
 $path = parse_url($uri, PHP_URL_PATH);
 
 $pattern = '#^/tools/(\d+)$#';
-if (!preg_match($pattern, $path, $found)) {
+if (!preg_match($pattern, $path, $parts)) {
     sendError(404, 'Not found');
 }
-$id = (int) $found[1];
+$id = (int) $parts[1];
 $delete = $db->prepare(
     'DELETE FROM tools WHERE id = ?',
 );

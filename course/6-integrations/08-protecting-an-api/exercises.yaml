@@ -30,7 +30,7 @@
 
     $token = substr($header, ___);
     echo $owners[hash('sha256', ___)];
-  blanks: [['7', '-4'], [$token]]
+  blanks: [['7', '-4', "strlen('Bearer ')"], [$token, trim($token), '"$token"']]
   output: Kiosk
   hint: Count the characters before the token, and remember the space.
   explanation: The word `Bearer` and its space take seven characters. Hashing what follows gives the same key that was stored.
@@ -150,5 +150,5 @@
     - name: A first call
       call: echo getWait([], 660);
       output: '0'
-  hint: Whole-number division by 60 gives a time's minute, and the remainder says how far into that minute it is.
+  hint: Which calculation gives one answer for every time from 600 to 659? And how far into its minute is 615?
   explanation: Times with the same `intdiv($time, 60)` share a minute. What is left of that minute is `60 - $now % 60`.

@@ -102,10 +102,12 @@
   cases:
     - name: What was sent
       call: |
-        $seen = postBook('/echo', ['year' => 1922]);
-        echo $seen['method'], "\n";
-        echo $seen['headers']['content-type'], "\n";
-        echo json_decode($seen['body'])->year;
+        $book = ['year' => 1922];
+        $request = postBook('/echo', $book);
+        $headers = $request['headers'];
+        echo $request['method'], "\n";
+        echo $headers['content-type'], "\n";
+        echo json_decode($request['body'])->year;
       output: "POST\napplication/json\n1922"
     - name: A new book
       call: |
@@ -117,10 +119,11 @@
       output: 13 Passing
     - name: No author
       call: |
-        $reply = postBook('/books', ['title' => 'Ice']);
+        $book = ['title' => 'Ice'];
+        $reply = postBook('/books', $book);
         echo $reply['error'];
       output: Validation failed
-  hint: The context lacks a method, and both its header and its content describe a form.
+  hint: Run the tests and see what `/echo` received. Three things about the request are wrong.
   explanation: A context makes a GET unless `method` says otherwise. The body and its `Content-Type` must agree, or the API can't read it.
 
 - slug: change-price
@@ -129,7 +132,7 @@
   prompt: |
     Update a book with an authorised request.
 
-    `setPrice(int $id, int $pence): ?int` sends `PATCH /books/ID` with a JSON body like `{"price":450}`. It needs the header `Authorization: Bearer` followed by a space and `$token`.
+    `setPrice(int $id, int $pence): ?int` sends `PATCH /books/ID` with a JSON body like `{"price":450}`. It needs the header `Authorization: Bearer TOKEN`, with the value of `$token`.
 
     Return the `price` from the reply if the status is 200, and otherwise `null`.
   env: { BOOKS_TOKEN: practice-token }

@@ -27,7 +27,7 @@
     }
   blanks: [[min], ['*']]
   output: "100\n200\n400\n500\n500"
-  hint: An upper limit means choosing the smaller of two numbers.
+  hint: In the third round the choice is between 800 and 500. Which should win?
   explanation: Doubling grows quickly, so real clients cap the pause. `min()` keeps it from passing 500.
 
 - slug: retry-wisely
@@ -44,11 +44,11 @@
       <?php
       // Returns a sender that prints and
       // returns each status in turn.
-      function makeSender(array $statuses): callable
-      {
-          $index = 0;
-          return function () use ($statuses, &$index) {
-              $status = $statuses[$index++];
+      function makeSender(
+          array $statuses,
+      ): callable {
+          return function () use (&$statuses) {
+              $status = array_shift($statuses);
               echo "Got $status\n";
               return $status;
           };
@@ -77,7 +77,7 @@
   prompt: |
     Add up the prices on every page.
 
-    `fetchJson($url)` returns a `status` and the decoded page as `data`. A page looks like `{"data":[{"price":799}],"next":null}`, where `next` is the following page's address or `null`.
+    Fetch each page with `fetchJson($url)`, which returns a `status` and the decoded page as `data`. A page looks like `{"data":[{"price":799}],"next":null}`, where `next` is the following page's address or `null`.
 
     `sumPrices(string $url): ?int` returns the total, or `null` if any status isn't 200.
   files:
@@ -96,6 +96,26 @@
       output: int(0)
     - name: The API is down
       call: var_dump(sumPrices(API . '/status/503'));
+      output: 'NULL'
+    - name: The second page fails
+      files:
+        client.php: |
+          <?php
+          // A stub: only /page-1 succeeds.
+          function fetchJson(string $url): array
+          {
+              if ($url !== '/page-1') {
+                  return [
+                      'status' => 503,
+                      'data' => null,
+                  ];
+              }
+              return ['status' => 200, 'data' => [
+                  'data' => [['price' => 799]],
+                  'next' => '/page-2',
+              ]];
+          }
+      call: var_dump(sumPrices('/page-1'));
       output: 'NULL'
   hint: Loop while you have an address, and replace it at the end of each round. The books are in the `data` of the reply's `data`.
   explanation: Following `next` works for any page size and keeps the search terms. Returning `null` stops a partial total from passing for the real one.

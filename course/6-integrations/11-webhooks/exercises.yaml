@@ -59,6 +59,11 @@
         $sent = hash_hmac('sha256', '699.{}', 'k3');
         var_dump(isTrusted('{}', 699, $sent, 1000));
       output: bool(false)
+    - name: The sender's clock is ahead
+      call: |
+        $sent = hash_hmac('sha256', '1300.{}', 'k3');
+        var_dump(isTrusted('{}', 1300, $sent, 1000));
+      output: bool(true)
     - name: From the future
       call: |
         $sent = hash_hmac('sha256', '1301.{}', 'k3');
@@ -80,7 +85,7 @@
 
     Write the rest of `applyTopUp()`. `$record` stores an event's id and skips one that is already there. `$credit` adds an amount to the wallet.
 
-    For a new id, run both and return `true`. For a repeat, leave the wallet alone and return `false`. Use a transaction, so that an id is never stored without its credit.
+    For a new id, run both and return `true`. For a repeat, leave the wallet alone and return `false`. Use `beginTransaction()`, so that the id isn't stored if `$credit` throws.
   database: wallet.sql
   require: [{ any: [beginTransaction], message: 'Start a transaction with `beginTransaction()`.' }]
   cases:
@@ -106,6 +111,24 @@
         echo $db->query('SELECT pence FROM wallet')
             ->fetchColumn();
       output: "bool(false)\n0"
+    - name: The credit fails
+      sql: |
+        CREATE TRIGGER reject_credit
+        BEFORE UPDATE ON wallet BEGIN
+          SELECT RAISE(ABORT, 'Wallet locked');
+        END;
+      call: |
+        try {
+            applyTopUp($db, 'e1', 300);
+        } catch (Throwable $error) {
+            if ($db->inTransaction()) {
+                $db->rollBack();
+            }
+        }
+        $sql = 'SELECT COUNT(*) FROM events';
+        echo 'Stored ids: ';
+        echo $db->query($sql)->fetchColumn();
+      output: 'Stored ids: 0'
   hint: Insert first, then ask the statement how many rows it added. End the transaction whichever way it goes.
   explanation: The primary key decides whether the event is new, even if two copies arrive together. The [transaction](lesson:transactions) saves the id and the credit as one.
 
