@@ -91,7 +91,8 @@
 
     Complete `withServings()`. It returns a new `Recipe` with the same name and `$n` servings, and leaves the original alone.
 
-    Scale `$grams` in proportion, rounding the result down: 300 g for 4 becomes 450 g for 6.
+    Scale `$grams` in proportion, rounding the result down: 300 g for 4 becomes 450 g for 6. Cause no warning or deprecation message.
+  noWarnings: true
   cases:
     - name: Four to six
       call: |

@@ -53,9 +53,9 @@
 
 - slug: fix-member-fee
   format: fix
-  title: Members pay too much
+  title: No price for anyone
   prompt: |
-    Give members their price.
+    Give members and guests their prices.
 
     `getFee()` receives text from a form. It should return 4 for `member`, 9 for `guest`, and null for any other text. At the moment it returns null for everyone.
   cases:

@@ -114,9 +114,9 @@
   format: write
   title: Postage by weight
   prompt: |
-    Add a second way to charge for postage.
+    Charge for postage by the kilo.
 
-    Write a class `PerKilo` that implements `Postage`. Its constructor takes a price in cents. `getCents()` charges that price for every kilo or part of a kilo, so 1200 grams at 300 costs 600.
+    Write a class `PerKilo` that implements `Postage`. Its constructor takes a price in cents. `getCents()` takes a weight in grams and charges that price for every kilo or part of a kilo, so 1200 grams at 300 costs 600.
   cases:
     - name: Part of a second kilo
       call: |
@@ -147,11 +147,14 @@
   prompt: |
     Keep a password hash out of an API reply.
 
-    Make `Member` implement PHP's `JsonSerializable` interface. Its one method is `jsonSerialize(): mixed`, and `json_encode()` encodes whatever that returns. Show only the id and the name, in that order:
+    Make `Member` implement PHP's `JsonSerializable` interface. Its one method is `jsonSerialize(): mixed`, where `mixed` means any type. Leaving out the return type causes a deprecation message, which fails the task.
+
+    `json_encode()` encodes whatever the method returns. Show only the id and the name, in that order:
 
     ```json
     {"id":4,"name":"Noor"}
     ```
+  noWarnings: true
   cases:
     - name: One member
       call: |

@@ -1,7 +1,9 @@
 <?php
 interface Postage
 {
-    public function getCents(int $grams): int;
+    public function getCents(
+        int $grams,
+    ): int;
 }
 
 class PerKilo implements Postage
@@ -10,8 +12,9 @@ class PerKilo implements Postage
         private int $price,
     ) {}
 
-    public function getCents(int $grams): int
-    {
+    public function getCents(
+        int $grams,
+    ): int {
         $kilos = (int) ceil($grams / 1000);
         return $kilos * $this->price;
     }

@@ -1,6 +1,8 @@
 <?php
 interface Postage
 {
-    public function getCents(int $grams): int;
+    public function getCents(
+        int $grams,
+    ): int;
 }
 

@@ -70,6 +70,9 @@
     Finish building the audiobook.
 
     Reading an `Audiobook`'s title causes an error. Have its constructor call the parent's constructor, which tidies the title and stores it.
+  require:
+    - any: ['parent::__construct', 'Book::__construct']
+      message: Call the parent's constructor instead of repeating its work.
   cases:
     - name: The title
       call: |

@@ -3,8 +3,9 @@ class Book
 {
     public string $title;
 
-    public function __construct(string $title)
-    {
+    public function __construct(
+        string $title,
+    ) {
         $this->title = trim($title);
     }
 }

@@ -3,8 +3,8 @@ class TooHeavy extends RuntimeException {}
 
 function checkBag(int $kilos): void
 {
-    $excess = $kilos - 23;
-    if ($excess > 0) {
-        throw new TooHeavy("$excess kg over");
+    $over = $kilos - 23;
+    if ($over > 0) {
+        throw new TooHeavy("$over kg over");
     }
 }

@@ -16,7 +16,7 @@
     unset($lamp);
     echo 'one ';
     unset($spare);
-    echo 'two';
+    echo 'two ';
   options:
     - output: one off two
       correct: true
@@ -24,7 +24,7 @@
       feedback: After the first `unset()`, `$spare` still refers to the lamp.
     - output: off one off two
       feedback: Assignment did not copy the object. There is one lamp, so it is destroyed once.
-    - output: one twooff
+    - output: one two off
       feedback: PHP does not wait for the end of the script once nothing refers to an object.
   hint: How many objects are there, and how many variables refer to them?
   explanation: A destructor runs when the last reference disappears. Here that is the second `unset()`.
@@ -63,7 +63,7 @@
   prompt: |
     Let a `Length` be used as a string.
 
-    The author meant `"Time: $length"` to give `Time: 3:05` for 185 seconds, but PHP says that the object cannot be converted. The method has two faults. Its format is right.
+    The author meant `"Time: $length"` to give `Time: 3:05` for 185 seconds, but PHP says that the object cannot be converted. The method has two faults, and neither is in the format string.
   cases:
     - name: Inside a string
       call: |

@@ -6,12 +6,12 @@ use JsonException;
 function readTheme(string $json): string
 {
     try {
-        $settings = json_decode(
+        $data = json_decode(
             $json,
             true,
             flags: JSON_THROW_ON_ERROR,
         );
-        return $settings['theme'] ?? 'light';
+        return $data['theme'] ?? 'light';
     } catch (JsonException $error) {
         return 'light';
     }

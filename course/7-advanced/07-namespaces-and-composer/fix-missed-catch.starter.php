@@ -4,12 +4,12 @@ namespace App;
 function readTheme(string $json): string
 {
     try {
-        $settings = json_decode(
+        $data = json_decode(
             $json,
             true,
             flags: JSON_THROW_ON_ERROR,
         );
-        return $settings['theme'] ?? 'light';
+        return $data['theme'] ?? 'light';
     } catch (JsonException $error) {
         return 'light';
     }

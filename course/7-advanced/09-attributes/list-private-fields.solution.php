@@ -9,7 +9,8 @@ function listPersonal(string $name): array
 {
     $class = new ReflectionClass($name);
     $names = [];
-    foreach ($class->getProperties() as $field) {
+    $fields = $class->getProperties();
+    foreach ($fields as $field) {
         $found = $field
             ->getAttributes(Personal::class);
         if ($found !== []) {

@@ -81,7 +81,7 @@
   prompt: |
     Write a fake for testing a checkout.
 
-    Complete `FakeGateway`. Its `chargeCard()` adds every amount that it is asked for to a public array, `$attempts`, which starts empty. It returns `true` for up to 5000 cents, and `false` for more, so that tests can try a declined card.
+    Complete `FakeGateway`. Its `billCard()` adds every amount that it is asked for to a public array, `$attempts`, which starts empty. It returns `true` for up to 5000 cents, and `false` for more, so that tests can try a declined card.
   cases:
     - name: An accepted payment
       call: |
@@ -135,13 +135,17 @@
             fn($n) => $n >= 0 && $n < 10,
         ));
       output: bool(false)
-    - name: No upper limit
+    - name: Accepts too high a score
       call: |
-        var_dump(checkRule(fn($n) => $n >= 0));
+        var_dump(checkRule(
+            fn($n) => $n >= 0 && $n <= 11,
+        ));
       output: bool(false)
-    - name: No lower limit
+    - name: Accepts too low a score
       call: |
-        var_dump(checkRule(fn($n) => $n <= 10));
+        var_dump(checkRule(
+            fn($n) => $n >= -1 && $n <= 10,
+        ));
       output: bool(false)
   hint: There are two boundaries, and each has two sides.
   explanation: The scores -1, 0, 10 and 11 catch all four bugs. A comfortable value such as 5 would have caught none of them.

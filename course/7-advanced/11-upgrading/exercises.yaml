@@ -11,7 +11,7 @@
     - text: The script stops with a fatal error at that line
       feedback: Deprecated features still work. The message warns you about a future version.
     - text: It is stored, and nothing is reported
-      feedback: That was so until PHP 8.1. Since 8.2, PHP reports it.
+      feedback: That was so up to PHP 8.1. Since 8.2, PHP reports it.
     - text: The assignment is skipped, with a warning
       feedback: The property is created, and you can read it back.
   hint: Think about what PHP does in the years before it removes a feature.
@@ -88,6 +88,14 @@
             password_verify('tulip-77', $new),
         );
       output: bool(true)
+    - name: The options are passed on
+      call: |
+        $old = md5('alto');
+        $new = upgradeHash(
+            'alto', $old, ['cost' => 5],
+        );
+        echo substr($new, 0, 7);
+      output: $2y$05$
     - name: A wrong password
       call: |
         $old = md5('tulip-77');

@@ -31,9 +31,10 @@
     `usleep(20000)` waits for 20 milliseconds.
   code: |
     <?php
-    $start = ___(true);
+    $readClock = fn() => ___(true);
+    $start = $readClock();
     usleep(20000);
-    $elapsed = hrtime(true) - $start;
+    $elapsed = $readClock() - $start;
     $ms = $elapsed / ___;
     if ($ms > 10 && $ms < 5000) {
         echo 'That looks right';
@@ -41,7 +42,7 @@
   blanks: [[hrtime], ['1000000']]
   wrongChips: [time, '1000', '1000000000']
   output: That looks right
-  hint: Both readings must come from the same stopwatch, which counts in billionths of a second.
+  hint: You need a stopwatch, not the time of day. PHP's counts in billionths of a second.
   explanation: '`hrtime(true)` counts nanoseconds, and there are a million of those in a millisecond. Only the difference between two readings has any meaning.'
 
 - slug: fix-leaky-handler
@@ -52,16 +53,21 @@
 
     When a page fails, visitors see the technical message, with status 200. Change the handler to answer with status 500 and only the text in `APOLOGY`. Send the message to `error_log()` instead.
   require: [{ any: [error_log], message: Log the message with `error_log()`. }]
+  forbid:
+    - any: ['error_log(APOLOGY)']
+      message: The apology is for the visitor. Log the error's own message.
   files:
     pages.php: |
       <?php
-      echo match ($_SERVER['REQUEST_URI']) {
-          '/book' => throw new RuntimeException(
+      $path = $_SERVER['REQUEST_URI'];
+      if ($path === '/book') {
+          throw new RuntimeException(
               'Cannot open /srv/studio.db',
-          ),
-          '/share' => intdiv(60, 0),
-          default => 'Welcome',
-      };
+          );
+      }
+      echo $path === '/share'
+          ? intdiv(60, 0)
+          : 'Welcome';
   cases:
     - name: A page that works
       requests:

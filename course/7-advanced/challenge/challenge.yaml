@@ -31,6 +31,9 @@ cases:
   - name: More than 100 per cent
     stdin: "item 300\npercent 120\nship\npay\n"
     output: "cannot ship: draft\npaid 0"
+  - name: No cent lost to a float
+    stdin: "item 1000\npercent 90\n"
+    output: draft 100
   - name: An empty order
     stdin: "pay\n"
     output: paid 0
