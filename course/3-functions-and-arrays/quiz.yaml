@@ -70,7 +70,7 @@
 - slug: visible-inside
   format: choice
   lesson: scope-and-references
-  prompt: Which can a named function use without its being passed in?
+  prompt: A named function has no parameters. Which of these can it still read?
   options:
     - { text: A constant, correct: true }
     - { text: A variable set above the function, feedback: 'Outside variables are out of scope, wherever they are set.' }

@@ -48,7 +48,10 @@
     Repair the signature of `getMidpoint()`.
 
     It returns the temperature halfway between two readings. The sum is right, but the types are not: both readings and the result can have decimals. Declare them as `float`.
-  require: [{ any: [float], message: Declare the types as `float`. }]
+  require:
+    - { any: ['getMidpoint(float'], message: Declare the first reading as `float`. }
+    - { any: [', float'], message: Declare the second reading as `float`. }
+    - { any: ['): float'], message: Declare the return type as `float`. }
   cases:
     - { name: A half degree, call: 'echo getMidpoint(18, 21);', output: '19.5' }
     - { name: Decimal readings, call: 'echo getMidpoint(2.5, 3.75);', output: '3.125' }

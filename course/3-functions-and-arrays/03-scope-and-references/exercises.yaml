@@ -64,6 +64,8 @@
     Write a function that remembers a record.
 
     `recordJump($length)` is called once for each long jump, with its length in centimetres (0 for a foul). It returns the longest length that it has been given so far, this one included. Use a `static` variable.
+
+    It will remember your own calls too, so remove those before you check.
   require: [{ any: [static], message: Keep the record in a `static` variable. }]
   cases:
     - { name: The first jump, call: 'echo recordJump(512);', output: '512' }

@@ -54,7 +54,7 @@
   prompt: |
     Join names as you would in a sentence.
 
-    `joinNames($names)` takes a list and returns a string. Put ` and ` before the last name, and a comma and a space between the others:
+    `joinNames($names)` takes a list and returns a string. Put `and` between the last two names, with a space on each side. Put a comma and a space between the others:
 
     ```text
     Ana, Bo and Cy

@@ -4,8 +4,7 @@ function joinNames(array $names): string
     if (count($names) < 2) {
         return implode('', $names);
     }
-    $length = count($names) - 1;
-    $others = array_slice($names, 0, $length);
+    $others = array_slice($names, 0, -1);
     return implode(', ', $others)
         . ' and ' . array_last($names);
 }

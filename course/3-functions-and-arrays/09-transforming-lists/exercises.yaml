@@ -46,8 +46,8 @@
 
     `removeName($queue, $name)` should return the queue without that name, as a list numbered from 0. The right people are removed, but the others don't move up.
   cases:
-    - { name: The first person leaves, call: "$queue = ['Asha', 'Ben', 'Cruz'];\necho removeName($queue, 'Asha')[0];", output: Ben }
-    - { name: Someone in the middle, call: "$queue = ['Asha', 'Ben', 'Cruz'];\nprint_r(removeName($queue, 'Ben'));", output: "Array\n(\n    [0] => Asha\n    [1] => Cruz\n)" }
+    - { name: The first person leaves, call: "$queue = ['Mia', 'Tom', 'Cruz'];\necho removeName($queue, 'Mia')[0];", output: Tom }
+    - { name: Someone in the middle, call: "$queue = ['Mia', 'Tom', 'Cruz'];\nprint_r(removeName($queue, 'Tom'));", output: "Array\n(\n    [0] => Mia\n    [1] => Cruz\n)" }
     - { name: Not in the queue, call: "echo removeName(['Olu'], 'Zed')[0];", output: Olu }
   hint: Print the result with `print_r()` and look at the keys.
   explanation: '`array_filter()` leaves every element under its old key. Passing the result through `array_values()` makes it a list again.'

@@ -58,10 +58,11 @@
   prompt: |
     Rank the teams in a medal table.
 
-    Each row has a `'team'` code in capitals and a `'gold'` count. `rankTeams($rows)` returns the rows as a list, with the most golds first. Level teams go in A to Z order of their codes.
+    Each row has a `'team'` code in capitals and a `'gold'` count. `rankTeams($rows)` returns the rows as a list numbered from 0, with the most golds first. Tied teams go in A to Z order of their codes.
   cases:
     - { name: No ties, call: "$rows = rankTeams([\n    ['team' => 'BRA', 'gold' => 3],\n    ['team' => 'JPN', 'gold' => 20],\n    ['team' => 'KEN', 'gold' => 4],\n]);\nforeach ($rows as $row) {\n    echo $row['team'], \"\\n\";\n}", output: "JPN\nKEN\nBRA" }
     - { name: A tie at the top, call: "$rows = rankTeams([\n    ['team' => 'NOR', 'gold' => 4],\n    ['team' => 'CUB', 'gold' => 2],\n    ['team' => 'IRL', 'gold' => 4],\n]);\nforeach ($rows as $row) {\n    echo $row['team'], \"\\n\";\n}", output: "IRL\nNOR\nCUB" }
+    - { name: The winner is at index 0, call: "$rows = rankTeams([\n    ['team' => 'FIJ', 'gold' => 1],\n    ['team' => 'NZL', 'gold' => 10],\n]);\necho $rows[0]['team'];", output: NZL }
     - { name: No teams, call: 'echo count(rankTeams([]));', output: '0' }
   hint: You need two comparisons, running in opposite directions. Sort in one statement and return in another.
   explanation: '`$b[''gold''] <=> $a[''gold'']` puts more golds first. When that gives 0, `?:` moves on to the codes, with `$a` on the left.'
@@ -74,11 +75,12 @@
 
     `getMedian($prices)` takes a list of at least one int, in any order. Return the value that is in the middle once they are sorted. With an even number of prices, return the average of the middle two.
 
-    `[9, 1, 4]` gives 4, and `[9, 1, 4, 5]` gives 4.5.
+    `[9, 1, 4]` gives 4, and `[9, 1, 4, 5]` gives 4.5. It must run without any warnings.
+  noWarnings: true
   cases:
     - { name: An odd number, call: 'echo getMedian([900, 180, 240]);', output: '240' }
     - { name: An even number, call: 'echo getMedian([310, 95, 200, 205]);', output: '202.5' }
     - { name: Repeated prices, call: 'echo getMedian([70, 99, 85, 70, 70]);', output: '70' }
     - { name: One house, call: 'echo getMedian([150]);', output: '150' }
-  hint: Write down the middle indexes for lists of three and four. How do they relate to half the count?
+  hint: Write down the middle indexes for lists of three and four. How do they relate to half the count? An index has to be a whole number.
   explanation: After `sort()`, half the count rounded down is the middle index. When the count is even, the other middle value is just before it.

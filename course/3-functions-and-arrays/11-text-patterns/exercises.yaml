@@ -36,15 +36,17 @@
   prompt: |
     Tighten the check on seat numbers.
 
-    A seat is one or two digits and then one capital from A to F, with nothing before or after. `isValidSeat($seat)` should return `true` for those, and `false` for anything else.
+    A seat is one or two digits and then one capital from A to F, with nothing before or after, not even a new line. `isValidSeat($seat)` should return `true` for those, and `false` for anything else.
   cases:
     - { name: Two digits, call: "var_dump(isValidSeat('23F'));", output: bool(true) }
     - { name: One digit, call: "var_dump(isValidSeat('4A'));", output: bool(true) }
     - { name: Three digits, call: "var_dump(isValidSeat('123A'));", output: bool(false) }
     - { name: Something after it, call: "var_dump(isValidSeat('12AB'));", output: bool(false) }
+    - { name: Something before it, call: "var_dump(isValidSeat('Row 4A'));", output: bool(false) }
+    - { name: A new line after it, call: 'var_dump(isValidSeat("4A\n"));', output: bool(false) }
     - { name: No such letter, call: "var_dump(isValidSeat('9G'));", output: bool(false) }
   hint: Limit the number of digits. Then make sure that the pattern can't match only a part of the text.
-  explanation: '`\d{1,2}` allows one or two digits. The anchors are needed as well, or the pattern would find `23A` inside `123A`.'
+  explanation: '`\d{1,2}` allows one or two digits. The anchors are needed as well, or the pattern would find `23A` inside `123A`. Unlike `$`, the anchor `\z` refuses a final new line.'
 
 - slug: read-a-duration
   format: write
@@ -59,6 +61,7 @@
     - { name: Inside a sentence, call: "echo findMinutes('About 2h15 uphill');", output: '135' }
     - { name: Other numbers nearby, call: "echo findMinutes('Route 66: 10h05');", output: '605' }
     - { name: Under an hour, call: "var_dump(findMinutes('0h40'));", output: int(40) }
+    - { name: One digit after the h, call: "var_dump(findMinutes('Hut 3h5'));", output: 'NULL' }
     - { name: No duration, call: "var_dump(findMinutes('12 km, hilly'));", output: 'NULL' }
   hint: Capture the hours and the minutes as separate groups, and use them only if there was a match.
   explanation: '`/(\d+)h(\d{2})/` puts the hours at index 1 and the minutes at index 2. Both are strings, so cast them before the sum.'

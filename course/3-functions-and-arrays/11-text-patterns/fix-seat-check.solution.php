@@ -1,6 +1,6 @@
 <?php
 function isValidSeat(string $seat): bool
 {
-    $pattern = '/^\d{1,2}[A-F]\z/';
-    return preg_match($pattern, $seat) === 1;
+    $regex = '/^\d{1,2}[A-F]\z/';
+    return preg_match($regex, $seat) === 1;
 }

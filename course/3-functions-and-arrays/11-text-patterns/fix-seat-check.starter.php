@@ -1,6 +1,6 @@
 <?php
 function isValidSeat(string $seat): bool
 {
-    $pattern = '/\d+[A-F]/';
-    return preg_match($pattern, $seat) === 1;
+    $regex = '/\d+[A-F]/';
+    return preg_match($regex, $seat) === 1;
 }

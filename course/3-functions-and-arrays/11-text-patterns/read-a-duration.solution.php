@@ -1,8 +1,8 @@
 <?php
 function findMinutes(string $text): ?int
 {
-    $pattern = '/(\d+)h(\d{2})/';
-    if (!preg_match($pattern, $text, $parts)) {
+    $regex = '/(\d+)h(\d{2})/';
+    if (!preg_match($regex, $text, $parts)) {
         return null;
     }
     $hours = (int) $parts[1];

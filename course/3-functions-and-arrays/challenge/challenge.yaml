@@ -3,12 +3,12 @@ hints:
   - There are three jobs. Check and split one line, keep a total for each product, then rank the totals. Look at `$revenues` with `print_r()` before you start on the third.
   - In `parseSale()`, either `explode()` the line and check the count and each field (`ctype_digit()` helps), or match it against an anchored pattern with three groups.
   - Use the name from `mb_strtolower()` as the key. Add each sale to its total as you would in a tally, with `?? 0` for a new product.
-  - Sorting is stable. If you sort by key first and then by value, highest first, level products stay in order of name.
-  - 'Take the top three with `array_slice()`. A name such as `99` becomes an int key, so pass `preserve_keys: true`. Print each with `printf("%s %.2f\n", $name, $cents / 100);`.'
+  - Sorting is stable. If you sort by key first and then by value, highest first, tied products stay in order of name.
+  - 'Take the top three with `array_slice()`. A name such as `99` becomes an int key, which a slice renumbers unless you pass `preserve_keys: true`. For the amounts, `printf()` gives two decimal places with no thousands separator.'
 explanation: |
   `parseSale()` is the only code that knows what a line looks like, and its `null` keeps bad data out of the totals. With the lower-case name as the key, one array both merges the products and adds up their revenue.
 
-  `ksort()` and then `arsort()` settle the ties, because the second sort leaves level products in the order that the first gave them. Parse, tally, sort and slice: many reports are these same four steps.
+  `ksort()` and then `arsort()` settle the ties, because the second sort leaves tied products in the order that the first gave them. Parse, tally, sort and slice: many reports are these same four steps.
 cases:
   - name: The sample
     stdin: "Tea,2,300\ncake,1,450\nsoup,two,500\nTEA,1,300\n"
@@ -16,7 +16,7 @@ cases:
   - name: Only the top three by revenue
     stdin: "mint,30,10\nsoup,2,550\nbun,3,150\nlatte,400,340\npie,1,700\nbun,4,150\n"
     output: "latte 1360.00\nsoup 11.00\nbun 10.50\nSkipped: 0"
-  - name: Level products
+  - name: Tied products
     stdin: "Wrap,1,600\nbagel,3,200\nScone,2,300\njuice,4,150\n"
     output: "bagel 6.00\njuice 6.00\nscone 6.00\nSkipped: 0"
   - name: Accents and spaces

@@ -3,8 +3,8 @@
 // or null if $line is invalid.
 function parseSale(string $line): ?array
 {
-    $pattern = '/^([^,]+),(\d+),(\d+)\z/';
-    if (!preg_match($pattern, $line, $parts)) {
+    $regex = '/^([^,]+),(\d+),(\d+)\z/';
+    if (!preg_match($regex, $line, $parts)) {
         return null;
     }
     return [
