@@ -80,7 +80,7 @@
   prompt: |
     Work out a library fine.
 
-    Read one line: the number of days for which a book was kept. For 21 days or fewer, print `On time`. Otherwise print the fine, which is 20 cents for each day over 21. If the fine reaches 500 cents or more, add a second line, `Blocked`.
+    Read one line: the number of days for which a book was kept. For 21 days or fewer, print `On time`. Otherwise print the fine, which is 20 cents for each day over 21. If the fine reaches 500 cents or more, add a second line, `Blocked`. There must be no warnings.
 
     For `46`:
 
@@ -88,11 +88,13 @@
     Fine: 500
     Blocked
     ```
+  noWarnings: true
   cases:
+    - { name: Back early, stdin: "3\n", output: On time }
     - { name: The last free day, stdin: "21\n", output: On time }
     - { name: One day late, stdin: "22\n", output: 'Fine: 20' }
     - { name: Nearly blocked, stdin: "45\n", output: 'Fine: 480' }
     - { name: Just blocked, stdin: "46\n", output: "Fine: 500\nBlocked" }
     - { name: Found under the bed, stdin: "100\n", output: "Fine: 1580\nBlocked" }
   hint: There are two decisions. The second adds a line without replacing the first.
-  explanation: An `if` and `else` choose the first line. Blocking comes on top of the fine, so it needs an `if` of its own and cannot be an `elseif`.
+  explanation: An `if` and `else` choose the first line. Blocking comes on top of the fine, so it gets an `if` of its own. That `if` reads the fine, so either set the fine for every book, or put the test inside the `else`.

@@ -54,7 +54,7 @@
   prompt: |
     Print the card for a reserved table.
 
-    `$name` is a string or `null`, and `$seats` is an int or `null`. A `null` name becomes `Guest`, and `null` seats become 2. Write `seat` for exactly 1, and `seats` for any other number, including 0.
+    The string `$name` and the int `$seats` are set for you, but either may be `null`. A `null` name becomes `Guest`, and `null` seats become 2. Write `seat` for exactly 1, and `seats` for any other number, including 0. For Amara and 4:
 
     ```text
     Amara: 4 seats

@@ -62,6 +62,7 @@
     - { name: Zero, stdin: "0\n", output: Out of range }
     - { name: One too many, stdin: "7\n", output: Out of range }
     - { name: A decimal, stdin: "2.5\n", output: Digits only }
+    - { name: An empty line, stdin: "\n", output: Digits only }
   hint: Write two guards. The first looks at the text, and the second at the number.
   explanation: '`ctype_digit()` has to come before the cast, or 2.5 would pass as 2. With `exit` in each guard, only one message is ever printed.'
 
@@ -75,8 +76,12 @@
   cases:
     - { name: A decimal weight, given: '$weight = "2.5kg";', output: 2500 g }
     - { name: An empty scale, given: '$weight = "0kg";', output: 0 g }
+    - { name: Rounded up, given: '$weight = "1.2347kg";', output: 1235 g }
+    - { name: Rounded down, given: '$weight = "0.0502kg";', output: 50 g }
     - { name: Only a number, given: '$weight = "12";', output: No unit }
+    - { name: The unit comes first, given: '$weight = "kg12";', output: No unit }
+    - { name: The unit twice, given: '$weight = "3kgkg";', output: Bad number }
     - { name: Only the unit, given: '$weight = "kg";', output: Bad number }
     - { name: A decimal comma, given: '$weight = "1,5kg";', output: Bad number }
-  hint: Once you know that the unit is there, `substr()` can cut off the last two characters.
-  explanation: '`str_ends_with()` checks the unit. `is_numeric()` suits the rest, since it allows a decimal point and a zero but refuses an empty string.'
+  hint: Check the unit first. The number starts at offset 0, so how long is it, compared with the whole string?
+  explanation: '`str_ends_with()` checks the unit, and `substr()` takes all but the last two characters. `is_numeric()` suits that part, since it allows a decimal point and a zero but refuses an empty string.'

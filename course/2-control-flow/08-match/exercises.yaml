@@ -45,6 +45,7 @@
     - { name: Just gold, given: $score = 90;, output: Gold }
     - { name: Nearly gold, given: $score = 89;, output: Silver }
     - { name: Just silver, given: $score = 70;, output: Silver }
+    - { name: Nearly silver, given: $score = 69;, output: Bronze }
     - { name: Just bronze, given: $score = 50;, output: Bronze }
     - { name: No rank, given: $score = 49;, output: None }
   hint: Which arm does 90 meet first? And which arm does 49 fit?
@@ -62,6 +63,8 @@
     - { name: January, stdin: "1\n", output: '31' }
     - { name: February, stdin: "02\n", output: '28' }
     - { name: April, stdin: "4\n", output: '30' }
+    - { name: June, stdin: "6\n", output: '30' }
+    - { name: September, stdin: "09\n", output: '30' }
     - { name: November, stdin: "11\n", output: '30' }
     - { name: December, stdin: "12\n", output: '31' }
   hint: Three arms are enough. Make sure that the input has the same type as their values.

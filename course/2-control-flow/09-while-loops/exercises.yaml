@@ -41,7 +41,7 @@
   prompt: |
     Stop the removal van from driving empty.
 
-    The int `$boxes` is set for you, and may be 0. The van takes up to 12 boxes a trip. Print the trips needed, as in `Trips: 2`. Keep a `while` loop.
+    The int `$boxes` is set for you, and may be 0. The van takes up to 12 boxes a trip. Print the trips needed, as in `Trips: 2`. There are two mistakes. You may use either form of `while` loop.
   require: [{ any: [while], message: Keep a `while` loop. }]
   cases:
     - { name: A few boxes, given: $boxes = 5;, output: 'Trips: 1' }
@@ -78,8 +78,9 @@
   prompt: |
     Work out a check number for a ticket.
 
-    The int `$number` is set for you, and is 0 or more. Use a `while` loop to add up its digits, and print only the sum. For 4072, that is `13`.
+    The int `$number` is set for you, and is 0 or more. Use a `while` loop to add up its digits, and print only the sum, with no warnings. For 4072, that is `13`.
   require: [{ any: [while], message: Use a `while` loop. }]
+  noWarnings: true
   cases:
     - { name: Four digits, given: $number = 4072;, output: '13' }
     - { name: One digit, given: $number = 9;, output: '9' }

@@ -74,7 +74,7 @@
   prompt: |
     Mark a multiple-choice test with a `for` loop.
 
-    `$key` holds the right letters and `$answers` holds a student's. Both are set for you, in capitals, and are the same length. Count the offsets at which they agree. For `ABCD` and `ABDD`:
+    `$key` holds the right letters and `$answers` holds a student's. Both are set for you, in capitals, and are the same length. Each letter is one question. Print how many the student got right, out of the total. For `ABCD` and `ABDD`:
 
     ```text
     3 of 4

@@ -22,6 +22,9 @@ cases:
   - name: Lines that make no sense
     stdin: "add -3\nfly 2\n\n0\npay 1.5\nadd\nadd12\nadd 7\n"
     output: "invalid\ninvalid\ninvalid\ninvalid\ninvalid\ninvalid\ninvalid\nBalance: 7"
+  - name: Almost a command
+    stdin: "ADD 5\nadd  5\nstopped\nadd 3\n"
+    output: "invalid\ninvalid\ninvalid\nBalance: 3"
   - name: Three declines lock the card
     stdin: "add 4\npay 5\npay 6\npay 7\nadd 9\n"
     output: "declined\ndeclined\ndeclined\nlocked\nBalance: 4"
