@@ -6,7 +6,8 @@ $browser =
 $uri = $_SERVER['REQUEST_URI'];
 $path = urldecode($uri);
 ?>
-<p title="<?= htmlspecialchars($browser) ?>">
+<p title="<?=
+  htmlspecialchars($browser) ?>">
   No page at
   <?= htmlspecialchars($path) ?>
 </p>

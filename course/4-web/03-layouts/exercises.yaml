@@ -36,7 +36,7 @@
     shop.php: |
       <?php
       return ['name' => 'Corner Cycles'];
-  blanks: [[__DIR__]]
+  blanks: [[__DIR__, __dir__]]
   output: Corner Cycles
   hint: Its name has two underscores at each end, and is short for another word for a folder.
   explanation: '`__DIR__` is the folder of the current file, so the path is right wherever the script is run from.'

@@ -79,8 +79,11 @@
         - { path: /, expect: { bodyContains: ['Page 1: Docks, Market'] } }
         - { path: '/?page=-4', expect: { bodyContains: ['Page 1: Docks, Market'] } }
         - { path: '/?page=two', expect: { bodyContains: ['Page 1: Docks, Market'] } }
+    - name: A tag after the number
+      requests:
+        - { path: '/?page=2%3Cscript%3E', expect: { status: 200, bodyOmits: ['<script>'] } }
     - name: Past the end
       requests:
         - { path: '/?page=4', expect: { status: 404, bodyContains: [No such page] } }
   hint: Get a safe page number first. How many stops come before that page? `array_slice()` can skip them.
-  explanation: A cast and `max()` turn any input into a page number. The slice starts at `($page - 1) * 2`, and an empty slice means that the page doesn't exist.
+  explanation: Once it has been cast, the page number is safe to print. Checking it against the last page comes before any arithmetic, so even a huge number gets its 404. The slice starts at `($page - 1) * 2`.

@@ -143,7 +143,7 @@
   prompt: |
     Repair the HTML of this form.
 
-    The PHP is right, but tapping **Save** never shows `Saved: 20 degrees`. Two attributes are missing. Add them in small letters, and leave the rest as it is.
+    The PHP is right, but tapping **Save** never shows `Saved: 20 degrees`. Two attributes are missing. Add them with their values, all in lower case, and leave the rest as it is.
   files:
     helpers.php: { from: ../site/helpers-05.php }
   cases:

@@ -50,7 +50,7 @@
   prompt: |
     Stop the form from losing a mistyped address.
 
-    When the email is invalid, the page already says `Check this address.` Make it also send status 422 and put the address back in the field's `value`, escaped. On the first visit, the page should have status 200 and no error.
+    When the email is invalid, the page already says `Check this address.` Make it also send status 422 and put the address back between the quotes of the field's `value`, escaped. On the first visit, the page should have status 200 and no error.
   files:
     helpers.php: { from: ../site/helpers-05.php }
   cases:
@@ -64,8 +64,11 @@
       requests:
         - path: /
           form: { email: kofi.example }
-          capture: { refilled: { field: email } }
           expect: { status: 422, bodyContains: [Check this address., kofi.example] }
+    - name: Spaces survive a second try
+      requests:
+        - { path: /, form: { email: kofi at home }, capture: { refilled: { field: email } }, expect: { status: 422 } }
+        - { path: /, form: { email: '{{refilled}}' }, expect: { bodyContains: [kofi at home] } }
     - name: Quotes in the text
       requests:
         - { path: /, form: { email: '"kofi"' }, expect: { status: 422, bodyContains: ['&quot;kofi&quot;'] } }
@@ -107,7 +110,7 @@
   format: write
   title: Rules for a profile
   prompt: |
-    Check the lengths in a profile form.
+    Write the rules for a profile form.
 
     Finish `findErrors()`, which gets trimmed text and returns a list of messages. Count characters, not bytes.
 

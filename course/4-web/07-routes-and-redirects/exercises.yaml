@@ -38,7 +38,7 @@
 
 - slug: double-vote
   format: fix
-  title: One vote each
+  title: After the vote
   prompt: |
     Finish the redirect after a vote.
 

@@ -10,7 +10,8 @@ const MOVED = [
 $method = $_SERVER['REQUEST_METHOD'];
 $uri = $_SERVER['REQUEST_URI'];
 
-$path = parse_url($uri, PHP_URL_PATH);
+$path =
+    parse_url($uri, PHP_URL_PATH) ?: '';
 if (isset(MOVED[$path])) {
     http_response_code(301);
     header('Location: ' . MOVED[$path]);

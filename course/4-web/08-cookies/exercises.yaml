@@ -59,6 +59,10 @@
       requests:
         - { method: POST, path: /, expect: { status: 303, headersContain: { set-cookie: [tour=done, 'expires='] } } }
         - { path: /, expect: { bodyContains: [Tour hidden] } }
+    - name: It lasts about 604800 seconds
+      # Max-Age is 604799 if the clock ticks between time() and setcookie().
+      requests:
+        - { method: POST, path: /, expect: { headersContain: { set-cookie: [Max-Age=604] } } }
     - name: It is protected
       requests:
         - { method: POST, path: /, expect: { headersContain: { set-cookie: [Secure, HttpOnly, SameSite=Lax] } } }

@@ -37,6 +37,7 @@
     A wrong token is refused, but a forger has found another way in. Every POST without the session's token should get status 403, and must not print `Account closed`. Compare with `hash_equals()`.
   files:
     helpers.php: { from: ../site/helpers-07.php }
+    session.php: { from: ../site/session.php }
   require: [{ any: [hash_equals], message: 'Compare the tokens with `hash_equals()`.' }]
   cases:
     - name: The real form
@@ -62,7 +63,7 @@
   prompt: |
     Add CSRF protection to a smart lock.
 
-    Set `$token` to a token made with `random_bytes()` and kept for the whole session. The form already prints it.
+    Set `$token` to a printable token made with `random_bytes()` and kept for the whole session. The form already prints it.
 
     On a POST, compare the `token` field with it, using `hash_equals()`. If they match, print `Door unlocked`. If not, send status 403 without that text.
   files:

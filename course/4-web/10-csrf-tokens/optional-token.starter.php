@@ -1,6 +1,7 @@
 <?php
 require __DIR__ . '/helpers.php';
-session_start();
+require __DIR__ . '/session.php';
+startSession();
 $_SESSION['token'] ??=
     bin2hex(random_bytes(32));
 $token = $_SESSION['token'];
@@ -16,6 +17,6 @@ if (isPost()) {
 ?>
 <form method="post">
   <input type="hidden" name="token"
-    value="<?= $token ?>">
+    value="<?= escapeHtml($token) ?>">
   <button>Close my account</button>
 </form>

@@ -26,7 +26,7 @@
     - output: "out\nout"
       feedback: The salt is stored inside the hash, so the real password can always be checked.
   hint: What does `password_verify()` do to its first argument before comparing?
-  explanation: Only the original password produces the stored result. The hash is no use as a password, which is the point of storing it.
+  explanation: Only the original password produces the stored result. The hash is no use as a password. A thief can still test guesses against it, so keep hashes private.
 
 - slug: check-a-password
   format: blank
@@ -62,6 +62,7 @@
     sign-in.php: |
       <?php
       require __DIR__ . '/helpers.php';
+      require __DIR__ . '/session.php';
       require __DIR__ . '/csrf.php';
       const ROLES = [
           'ines' => 'staff',
@@ -70,7 +71,7 @@
       const HASH = '$2y$04$drbRi8Oqpx6tm'
           . 'pXSeqo6auF5JO6LKWCi/'
           . 'Llk/LaryT6.2x.SLHqQq';
-      session_start();
+      startSession();
 
       if (isPost()) {
           requireToken();
@@ -80,6 +81,7 @@
               && password_verify($typed, HASH)
               && isset(ROLES[$name])) {
               session_regenerate_id(true);
+              unset($_SESSION['token']);
               $_SESSION['user'] = $name;
               $_SESSION['role'] = ROLES[$name];
               redirectTo('/');
@@ -89,6 +91,7 @@
       require __DIR__ . '/form.php';
     form.php: { from: form.php }
     csrf.php: { from: ../site/csrf.php }
+    session.php: { from: ../site/session.php }
     helpers.php: { from: ../site/helpers-07.php }
   cases:
     - name: A stranger
@@ -113,9 +116,9 @@
   prompt: |
     Sign in a user whose password is right.
 
-    `$hashes` has names as keys and password hashes as values. If `$password` is right for `$name`, give the session a new ID, store the name in `$_SESSION['user']` and redirect to `/` with 303.
+    `$hashes` has names as keys and password hashes as values. If `$password` is right for `$name`, give the session a new ID, store the name in `$_SESSION['user']` and redirect to `/` with 303. The old ID must not be signed in.
 
-    For a wrong password or an unknown name, send status 422 and print `ERROR`. To try it, use `kenji` and `night train`.
+    For a wrong password or an unknown name, send status 422 and print the constant `ERROR`. To try it, use `kenji` and `night train`.
   files:
     users.php: |
       <?php
@@ -129,6 +132,7 @@
       ];
     form.php: { from: form.php }
     csrf.php: { from: ../site/csrf.php }
+    session.php: { from: ../site/session.php }
     helpers.php: { from: ../site/helpers-07.php }
   cases:
     - name: The right password
@@ -140,6 +144,11 @@
       requests:
         - { path: /, capture: { token: { field: token } }, expect: { status: 200 } }
         - { path: /, form: { token: '{{token}}', name: rosa, password: blue kettle }, expect: { status: 303, headersContain: { set-cookie: [PHPSESSID] } } }
+    - name: The old ID isn't signed in
+      requests:
+        - { path: /, capture: { token: { field: token }, id: { cookie: PHPSESSID } }, expect: { status: 200 } }
+        - { path: /, form: { token: '{{token}}', name: rosa, password: blue kettle }, expect: { status: 303 } }
+        - { path: /, newVisitor: true, headers: { Cookie: 'PHPSESSID={{id}}' }, expect: { bodyOmits: ['Hello, rosa'] } }
     - name: Someone else's password
       requests:
         - { path: /, capture: { token: { field: token } }, expect: { status: 200 } }
@@ -150,7 +159,7 @@
         - { path: /, capture: { token: { field: token } }, expect: { status: 200 } }
         - { path: /, form: { token: '{{token}}', name: zed, password: '' }, expect: { status: 422, bodyContains: [Wrong name or password.] } }
   hint: Look up the hash, with a fallback for a name that isn't there. Touch the session only after the password has passed.
-  explanation: No password verifies against an empty hash, so an unknown name takes the same path as a wrong password. `session_regenerate_id(true)` makes the ID from before the sign-in worthless.
+  explanation: No password verifies against an empty hash, so an unknown name gets the same message as a wrong password. It gets it sooner, though, which is why the lesson's `signIn()` checks a dummy hash. `session_regenerate_id(true)` makes the ID from before the sign-in worthless.
 
 - slug: really-sign-out
   format: fix
@@ -163,6 +172,7 @@
     Remove the session's data as well, using `session_destroy()`. Keep the cookie's removal and the redirect.
   files:
     csrf.php: { from: ../site/csrf.php }
+    session.php: { from: ../site/session.php }
     helpers.php: { from: ../site/helpers-07.php }
   require: [{ any: [session_destroy], message: 'End the session with `session_destroy()`.' }]
   cases:

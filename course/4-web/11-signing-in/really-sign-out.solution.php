@@ -1,7 +1,8 @@
 <?php
 require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
 require __DIR__ . '/csrf.php';
-session_start();
+startSession();
 
 if (isPost()) {
     requireToken();

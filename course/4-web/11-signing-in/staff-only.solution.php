@@ -1,6 +1,7 @@
 <?php
 require __DIR__ . '/helpers.php';
-session_start();
+require __DIR__ . '/session.php';
+startSession();
 
 if (!isset($_SESSION['user'])) {
     redirectTo('/sign-in.php');

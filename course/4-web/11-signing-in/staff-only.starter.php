@@ -1,5 +1,6 @@
 <?php
 require __DIR__ . '/helpers.php';
-session_start();
+require __DIR__ . '/session.php';
+startSession();
 
 echo '<h1>Wages: £8400</h1>';

@@ -1,9 +1,10 @@
 <?php
 require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
 require __DIR__ . '/csrf.php';
 $hashes = require __DIR__ . '/users.php';
 const ERROR = 'Wrong name or password.';
-session_start();
+startSession();
 
 $name = getText($_POST, 'name');
 $password = $_POST['password'] ?? '';
@@ -12,6 +13,7 @@ if (isPost() && is_string($password)) {
     $hash = $hashes[$name] ?? '';
     if (password_verify($password, $hash)) {
         session_regenerate_id(true);
+        unset($_SESSION['token']);
         $_SESSION['user'] = $name;
         redirectTo('/');
     }

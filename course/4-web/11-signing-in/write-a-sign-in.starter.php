@@ -1,9 +1,10 @@
 <?php
 require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
 require __DIR__ . '/csrf.php';
 $hashes = require __DIR__ . '/users.php';
 const ERROR = 'Wrong name or password.';
-session_start();
+startSession();
 
 $name = getText($_POST, 'name');
 $password = $_POST['password'] ?? '';

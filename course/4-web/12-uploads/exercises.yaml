@@ -43,7 +43,7 @@
   prompt: |
     Stop trusting what the sender says.
 
-    This job site should print `Accepted` only for a file whose contents are of the type `application/pdf`, and whose size is at most `MAX_BYTES`. The limit is tiny so that the checks stay short.
+    This job site should print `Accepted` only for a file whose contents are of the type `application/pdf`, and whose size is at most `MAX_BYTES`. The limit is tiny so that the test files stay short.
 
     Any other POST, even one with no file, gets status 422 and `Refused`.
   files:
@@ -70,7 +70,12 @@
         - path: /
           uploads: [{ field: file, fileName: cv.pdf, contentType: application/pdf, text: '%PDF-1.4 Zara, tailor' }]
           expect: { status: 422, bodyContains: [Refused] }
-    - name: No file
+    - name: No file chosen
+      requests:
+        - path: /
+          uploads: [{ field: file, fileName: '', contentType: application/octet-stream, text: '' }]
+          expect: { status: 422, bodyContains: [Refused] }
+    - name: No file field
       requests:
         - { method: POST, path: /, expect: { status: 422, bodyContains: [Refused] } }
   hint: There are three checks to make, in order. You can look inside a file only if one arrived.

@@ -1,6 +1,7 @@
 title: Guestbook
 files:
   helpers.php: { from: ../site/helpers-07.php }
+  session.php: { from: ../site/session.php }
 require:
   - { any: [$_SESSION], message: 'Keep the token and the messages in `$_SESSION`.' }
   - { any: [random_bytes], message: 'Make the token with `random_bytes()`.' }

@@ -1,13 +1,9 @@
 <?php
 require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
 const MAX_LENGTH = 20;
 
-session_start([
-    'use_strict_mode' => true,
-    'cookie_httponly' => true,
-    'cookie_secure' => true,
-    'cookie_samesite' => 'Lax',
-]);
+startSession();
 $_SESSION['token'] ??=
     bin2hex(random_bytes(32));
 $token = $_SESSION['token'];

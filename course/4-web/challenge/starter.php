@@ -1,5 +1,6 @@
 <?php
 require __DIR__ . '/helpers.php';
+require __DIR__ . '/session.php';
 const MAX_LENGTH = 20;
 
 // Get these two from the session.

@@ -6,14 +6,24 @@ const PASSWORD_HASHES = [
         . 'MOVsvss7.FSSKFSqbMA5'
         . 'XDRzz1XygGQctjUHC1E2',
 ];
+// Verified for an unknown name, so that
+// timing does not reveal who is a member.
+// Its cost must match the real hashes.
+const DUMMY_HASH = '$2y$04$1dvL.Ee6QFIx9'
+    . 'l2uqUwd6ONA6HidlAt1c'
+    . 'j2gmXIg7duv/3d8RqGZ2';
 
 function signIn(
     string $name,
     string $password
 ): bool {
     $name = mb_strtolower($name);
-    $hash = PASSWORD_HASHES[$name] ?? '';
-    if (!password_verify($password, $hash)) {
+    $hash = PASSWORD_HASHES[$name] ?? null;
+    $isMatch = password_verify(
+        $password,
+        $hash ?? DUMMY_HASH
+    );
+    if ($hash === null || !$isMatch) {
         return false;
     }
     session_regenerate_id(true);

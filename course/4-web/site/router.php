@@ -4,7 +4,7 @@ function runRoute(array $routes): void
     $path = parse_url(
         $_SERVER['REQUEST_URI'],
         PHP_URL_PATH
-    );
+    ) ?: '';
     $method = $_SERVER['REQUEST_METHOD'];
     $handlers = $routes[$path] ?? null;
 

@@ -7,6 +7,7 @@ if (isPost()) {
         && signIn($name, $password)) {
         redirectTo('/');
     }
+    http_response_code(422);
     setFlash('Wrong name or password.');
 }
 showPage('Sign in', 'sign-in-form.php');
