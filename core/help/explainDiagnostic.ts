@@ -1,6 +1,7 @@
 import { SCRIPT_FILE_NAME, TEST_CASE_FILE_NAMES, type Diagnostic } from './diagnostics';
 import { ARRAY_RULES } from './rules/arrays';
 import { BRACKET_RULES } from './rules/brackets';
+import { CALLBACK_RULES } from './rules/callbacks';
 import { CLASS_RULES } from './rules/classes';
 import { DATABASE_RULES } from './rules/databases';
 import { FUNCTION_RULES } from './rules/functions';
@@ -29,6 +30,7 @@ const HELP_RULES: readonly HelpRule[] = [
   ...TAG_RULES,
   ...QUOTE_RULES,
   ...BRACKET_RULES,
+  ...CALLBACK_RULES,
   ...OTHER_LANGUAGE_RULES,
   ...OLD_CODE_RULES,
   ...WRONG_SYMBOL_RULES,

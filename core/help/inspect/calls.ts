@@ -1,6 +1,6 @@
 import { SCRIPT_FILE_NAME } from '../diagnostics';
 import { findNearName } from '../nearName';
-import { hasText } from '../source';
+import { getLineTokens, hasText } from '../source';
 import type { Finding, RuleContext } from '../types';
 
 const CALL_SITE = /(?:called|passed) in (\S+) on line (\d+)/;
@@ -14,6 +14,17 @@ function findLocation(pattern: RegExp, message: string): Finding | null {
 /** PHP reports a bad argument at the function's declaration. The line to fix is the call. */
 export function findCallSite({ diagnostic }: RuleContext): Finding {
   return findLocation(CALL_SITE, diagnostic.message) ?? {};
+}
+
+/** Finds a call to one of `functionNames` whose arguments extend to the reported line. */
+export function findMultilineCall(
+  { source, line }: RuleContext,
+  ...functionNames: string[]
+): Finding | null {
+  const call = getLineTokens(source, line)
+    .map(token => token.opener?.previous)
+    .find(token => hasText(token, ...functionNames));
+  return call ? { line: call.line, values: { origin: call.text } } : null;
 }
 
 export function findOutputStart({ diagnostic }: RuleContext): Finding | null {

@@ -13,6 +13,10 @@ function getDeclaredNames(source: Source, ...keywords: string[]): string[] {
   return getTexts(source, token => token.kind === 'name' && hasText(token.previous, ...keywords));
 }
 
+export function getFunctionNames(source: Source): string[] {
+  return [...getDeclaredNames(source, 'function'), ...PHP_FUNCTIONS];
+}
+
 function getConstantNames(source: Source): string[] {
   const definedNames = getTexts(source, token => hasText(token.previous?.previous, 'define'));
   const typedNames = getTexts(

@@ -1,4 +1,5 @@
 import { findNearKey } from '../inspect/names';
+import { findValueOrigin } from '../inspect/variables';
 import type { HelpRule } from '../types';
 
 export const ARRAY_RULES: HelpRule[] = [
@@ -26,6 +27,13 @@ export const ARRAY_RULES: HelpRule[] = [
     title: 'The array has no item at position {index}',
     text: 'Negative positions do not count from the end. Use `array_last($list)` for the last item.',
     lessonId: 'lists',
+  },
+  {
+    message: /^Undefined array key (?<index>\d+)/,
+    inspect: context => findValueOrigin(context, 'array_filter', 'array_unique'),
+    title: 'The array has no item at position {index}',
+    text: '`{origin}()` keeps the original keys, so its result can have gaps. Renumber it with `array_values()`, and check its `count()`.',
+    lessonId: 'transforming-lists',
   },
   {
     message: /^Undefined array key (?<index>\d+)/,

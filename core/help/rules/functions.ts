@@ -1,7 +1,20 @@
-import { findCallSite } from '../inspect/calls';
+import { findCallSite, findMultilineCall } from '../inspect/calls';
 import { suggestFunction, suggestParameter } from '../inspect/names';
 import { findValueOrigin } from '../inspect/variables';
 import type { HelpRule } from '../types';
+
+const IN_PLACE_FUNCTIONS = [
+  'sort',
+  'rsort',
+  'usort',
+  'asort',
+  'arsort',
+  'uasort',
+  'ksort',
+  'krsort',
+  'uksort',
+  'shuffle',
+];
 
 export const FUNCTION_RULES: HelpRule[] = [
   {
@@ -33,9 +46,10 @@ export const FUNCTION_RULES: HelpRule[] = [
     lessonId: 'transforming-lists',
   },
   {
-    message: /(?:true|bool) given|array offset on true/,
+    message: /(?:true|bool) given|array offset on true|array, true returned/,
     inspect: context =>
-      findValueOrigin(context, 'sort', 'rsort', 'usort', 'asort', 'arsort', 'ksort', 'shuffle'),
+      findValueOrigin(context, ...IN_PLACE_FUNCTIONS) ??
+      findMultilineCall(context, ...IN_PLACE_FUNCTIONS),
     title: '{origin}() does not give back the array',
     text: 'It changes the array in place and gives back `true`. Call it on a line of its own, then use the same variable.',
     lessonId: 'sorting',
@@ -85,6 +99,18 @@ export const FUNCTION_RULES: HelpRule[] = [
     inspect: suggestParameter,
     title: 'There is no parameter called {name}',
     text: 'A named argument must match a parameter of the function, without its `$`.',
+    lessonId: 'clear-signatures',
+  },
+  {
+    message: /^Cannot use positional argument after named/,
+    title: 'Named arguments go last',
+    text: 'Once one argument has a name, all those after it need one too. Name them, or move them to the front.',
+    lessonId: 'clear-signatures',
+  },
+  {
+    message: /Named parameter (?<name>\S+) overwrites previous argument/,
+    title: 'This call sets {name} twice',
+    text: 'Unnamed arguments fill the parameters from the left, and `{name}` already has a value. Remove one of the two.',
     lessonId: 'clear-signatures',
   },
   {

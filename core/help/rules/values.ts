@@ -1,5 +1,7 @@
 import type { HelpRule } from '../types';
 
+const FLOAT_TRUNCATION = /^Implicit conversion from float(?:-string)? (?<value>\S+) to int/;
+
 /** Arithmetic, conversions, formats and control flow. */
 export const VALUE_RULES: HelpRule[] = [
   {
@@ -28,10 +30,17 @@ export const VALUE_RULES: HelpRule[] = [
     lessonId: 'arithmetic',
   },
   {
-    message: /^Implicit conversion from float(?:-string)? (?<value>\S+) to int/,
+    message: FLOAT_TRUNCATION,
+    code: /%/,
     title: 'A whole number is needed here',
-    text: 'PHP dropped the decimals of `{value}`. Convert it yourself with `(int) round(...)`, or use `fmod()` in place of `%`.',
+    text: 'PHP dropped the decimals of `{value}`. Convert it yourself with `(int) round($number)`, or use `fmod()` in place of `%`.',
     lessonId: 'rounding-and-money',
+  },
+  {
+    message: FLOAT_TRUNCATION,
+    title: 'A whole number is needed here',
+    text: 'PHP dropped the decimals of `{value}`. If a parameter or a result should keep them, declare it as `float`. For an index, use `intdiv()` or `(int)`.',
+    lessonId: 'converting-types',
   },
   {
     message: /^Uninitialized string offset (?<index>\S+)/,
