@@ -99,6 +99,16 @@ describe('errors outside index.php', () => {
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining('Rename `adTax`') });
   });
 
+  it('marks a variable that a test case reads as a constant', async () => {
+    const help = await php.getHelp('<?php\n$NIGHT = 18;', { testCode: 'echo NIGHT;' });
+    expect(help).toMatchObject({ line: 2, text: expect.stringContaining('`const NIGHT =`') });
+  });
+
+  it('marks a misspelt constant that a test case reads by its right name', async () => {
+    const help = await php.getHelp('<?php\nconst NIHGT = 18;', { testCode: 'echo NIGHT;' });
+    expect(help).toMatchObject({ line: 2, text: expect.stringContaining('Rename `NIHGT`') });
+  });
+
   it('marks no line when a test case calls a function that is not there', async () => {
     const help = await php.getHelp('<?php\necho 1;', { testCode: 'addTax();' });
     expect(help).toMatchObject({ line: null, text: expect.stringContaining('test case') });

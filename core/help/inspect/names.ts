@@ -118,7 +118,7 @@ export function findMethodOfSameName({ source, values }: RuleContext): Finding |
 
 export function findNearDeclaration({ source, values }: RuleContext): Finding | null {
   const declarations = source.tokens.filter(token =>
-    hasText(token.previous, 'function', 'class', 'interface', 'enum'),
+    hasText(token.previous, 'function', 'class', 'interface', 'enum', 'const'),
   );
   const declaredName = findNearName(
     values.name ?? '',
@@ -126,6 +126,17 @@ export function findNearDeclaration({ source, values }: RuleContext): Finding | 
   );
   const declaration = declarations.find(token => token.text === declaredName);
   return declaration ? { line: declaration.line, values: { declaredName } } : null;
+}
+
+/** Applies when the code has a variable with the name of the undefined constant `values.name`. */
+export function findVariableForConstant({ source, values }: RuleContext): Finding | null {
+  const variable = source.tokens.find(token => token.text === `$${values.name}`);
+  return variable ? { line: variable.line } : null;
+}
+
+/** Applies when `values.name` is declared as a constant in the code. */
+export function findConstantOfSameName({ source, values }: RuleContext): Finding | null {
+  return getConstantNames(source).includes(values.name ?? '') ? {} : null;
 }
 
 export function findClassOfSameName({ source, values }: RuleContext): Finding | null {

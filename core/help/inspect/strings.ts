@@ -68,7 +68,11 @@ export function findUnescapedQuote({ source, line }: RuleContext): Finding | nul
       /\w'/.test(text.slice(-2)) && touchesNextWord(candidate) && next?.text !== 'as';
     const isHtmlAttribute =
       /\w=["']/.test(text.slice(-3)) && /<\w/.test(text) && next?.text !== '.';
-    return isApostrophe || (areQuotesPaired && (isHtmlAttribute || touchesNextWord(candidate)));
+    const isQuotedVariable = ['""$', '""{$'].some(prefix =>
+      source.code.startsWith(prefix, candidate.start),
+    );
+    const isQuotation = isHtmlAttribute || isQuotedVariable || touchesNextWord(candidate);
+    return isApostrophe || (areQuotesPaired && isQuotation);
   });
   return token ? { values: { quote: token.text.charAt(0) } } : null;
 }

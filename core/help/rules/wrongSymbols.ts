@@ -1,4 +1,5 @@
 import { PARSE_ERROR } from '../diagnostics';
+import { findConstantOfSameName } from '../inspect/names';
 import { findMissingCaseColon } from '../inspect/punctuation';
 import type { HelpRule } from '../types';
 
@@ -10,6 +11,14 @@ export const WRONG_SYMBOL_RULES: HelpRule[] = [
     title: 'This is not a PHP comment',
     text: 'Start a comment with `//`, or put it between `/*` and `*/`.',
     lessonId: 'comments-and-errors',
+  },
+  {
+    message: PARSE_ERROR,
+    code: /(?:^|[;{] ?)(?<name>\w+) ?(?:[-+*/.]?=(?![=>])|\+\+|--)/,
+    inspect: findConstantOfSameName,
+    title: 'A constant cannot change',
+    text: '`{name}` keeps the value that it was declared with. For a value that changes, use a variable.',
+    lessonId: 'constants',
   },
   {
     message: PARSE_ERROR,
