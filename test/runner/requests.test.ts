@@ -78,6 +78,20 @@ describe('input', () => {
     expect(bodies).toEqual(['Catcafé.png', '00ff0d0a']);
   });
 
+  test('reports an empty file field as UPLOAD_ERR_NO_FILE', async () => {
+    const uploads = [{ field: 'photo', fileName: '', contentType: '', base64: '' }];
+    expect(
+      await getBodies('echo $_FILES["photo"]["error"];', [{ method: 'POST', uploads }]),
+    ).toEqual(['4']);
+  });
+
+  test('keeps quotes and line breaks in a file name out of the part headers', async () => {
+    const uploads = [{ field: 'photo', fileName: 'a"\r\nb', contentType: '', base64: 'QQ==' }];
+    expect(
+      await getBodies('echo $_FILES["photo"]["name"];', [{ method: 'POST', uploads }]),
+    ).toEqual(['a%22%0D%0Ab']);
+  });
+
   test('reports an upload over the limit as UPLOAD_ERR_INI_SIZE', async () => {
     const request = buildUploadRequest(Buffer.alloc(MAX_UPLOAD_BYTES + 1));
     expect(await getBodies('echo $_FILES["photo"]["error"];', [request])).toEqual(['1']);

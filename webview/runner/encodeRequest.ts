@@ -6,16 +6,30 @@ import type { EncodedRequest } from './workerProtocol';
 /** Browsers treat localhost as a secure context, so Secure cookies work on it. */
 const SITE_ORIGIN = 'http://localhost';
 
-function createBody({ body, form, uploads }: HttpRequest): BodyInit | undefined {
-  if (!uploads) return form ? new URLSearchParams(form) : body || undefined;
+function quoteParameter(value: string): string {
+  return `"${value.replace(/["\r\n]/g, encodeURIComponent)}"`;
+}
 
-  const formData = new FormData();
-  for (const [name, value] of form ?? []) formData.append(name, value);
-  for (const { field, fileName, contentType, base64 } of uploads) {
-    const bytes = toUint8Array(base64);
-    formData.append(field, new Blob([bytes], { type: contentType }), fileName);
-  }
-  return formData;
+/** Node's FormData drops an empty file name, by which PHP recognizes UPLOAD_ERR_NO_FILE. */
+function createMultipartBody({ form = [], uploads = [] }: HttpRequest): Blob {
+  const boundary = `boundary${crypto.getRandomValues(new Uint32Array(4)).join('')}`;
+  const startPart = (name: string) =>
+    `--${boundary}\r\nContent-Disposition: form-data; name=${quoteParameter(name)}`;
+  const fieldParts = form.map(([name, value]) => `${startPart(name)}\r\n\r\n${value}\r\n`);
+  const fileParts = uploads.flatMap(({ field, fileName, contentType, base64 }) => [
+    `${startPart(field)}; filename=${quoteParameter(fileName)}\r\n`,
+    `Content-Type: ${contentType || 'application/octet-stream'}\r\n\r\n`,
+    toUint8Array(base64),
+    '\r\n',
+  ]);
+  return new Blob([...fieldParts, ...fileParts, `--${boundary}--\r\n`], {
+    type: `multipart/form-data; boundary=${boundary}`,
+  });
+}
+
+function createBody(request: HttpRequest): BodyInit | undefined {
+  if (request.uploads) return createMultipartBody(request);
+  return request.form ? new URLSearchParams(request.form) : request.body || undefined;
 }
 
 /** Encodes the path, headers and body of `request` as a browser would. */
