@@ -6,7 +6,7 @@ export interface ComparableToken extends PhpToken {
 }
 
 const CASE_INSENSITIVE_NAME =
-  /^(true|false|null|int|float|string|bool|void|never|mixed|object|iterable|self|parent)$/i;
+  /^(true|false|null|int|float|string|bool|void|never|mixed|object|iterable|self|parent|__[a-z]+__)$/i;
 const CLASS_NAME_PREFIX = /^(new|extends|implements|instanceof)$/i;
 const SINGLE_QUOTED = /^'[^]*'$/;
 const DOUBLE_QUOTED = /^"[^]*"$/;

@@ -57,6 +57,9 @@ export function describeDifference(difference: OutputDifference): string {
       ? 'Your code should print nothing here.'
       : `Your output should end after line ${line - 1}.`;
   }
+  if (/\/n|\\n/.test(actualLine.slice(column - 1, column + 1))) {
+    return `Line ${line} needs a line break: write \\n, with a backslash, inside double quotes.`;
+  }
   if (expectedLine.replace(/\s/g, '') === actualLine.replace(/\s/g, '')) {
     return `Line ${line} differs only in its spaces.`;
   }

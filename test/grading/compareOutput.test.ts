@@ -27,3 +27,7 @@ test.each([
   expect(difference).toMatchObject({ line, column });
   expect(describeDifference(difference)).toBe(message);
 });
+
+test.each(['Tea/nCake', 'Tea\\nCake'])('%s is explained as a mistyped line break', actual => {
+  expect(describeDifference(compareOutput('Tea\nCake', actual))).toContain('needs a line break');
+});

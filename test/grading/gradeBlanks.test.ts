@@ -14,6 +14,7 @@ test.each([
   ['a capitalized method', '$db->___($sql);', 'prepare', 'Prepare'],
   ['a lower-case class', 'echo ___::FETCH_ASSOC;', 'PDO', 'pdo'],
   ['a lower-case class in a catch', 'try {} catch (___ $e) {}', 'Exception', 'exception'],
+  ['a lower-case magic constant', 'echo ___;', '__DIR__', '__dir__'],
   ['upper-case true', '$a = ___;', 'true', 'TRUE'],
   ['curly single quotes', 'echo $a[___];', "'name'", '‘name’'],
   ['curly double quotes', 'echo $a[___];', "'name'", '“name”'],
