@@ -8,6 +8,7 @@
   </head>
   <body>
     <main id="app"></main>
+    <div id="keyboard"></div>
     <aside id="panel" aria-label="Dev panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -93,3 +93,10 @@ body,
     background: #f8fafc;
   }
 }
+
+#keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 10000;
+  background: repeating-linear-gradient(45deg, #aab2bf 0 12px, #b7bec9 12px 24px);
+}

@@ -13,6 +13,7 @@ import { StorageNotice } from './components/account/StorageNotice';
 import { StoreProvider } from './components/premium/StoreProvider';
 import { ReminderScheduler } from './components/reminders/ReminderScheduler';
 import { AppearanceProvider } from './components/root/AppearanceProvider';
+import { KeyboardInsetProvider } from './components/root/KeyboardInsetProvider';
 import { StateLoader } from './components/root/StateLoader';
 import { RunnerProvider } from './components/runner/RunnerProvider';
 import { ToastHost } from './components/ui/Toast';
@@ -43,18 +44,20 @@ export function App({ device, navigationRef }: NavigationProps & { device: Devic
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
           <AppearanceProvider>
-            <StateLoader>
-              <AccountProvider>
-                <StoreProvider>
-                  <RunnerProvider>
-                    <Navigation navigationRef={navigationRef} />
-                  </RunnerProvider>
-                </StoreProvider>
-              </AccountProvider>
-              <ReminderScheduler />
-              <StorageNotice />
-              <ToastHost />
-            </StateLoader>
+            <KeyboardInsetProvider>
+              <StateLoader>
+                <AccountProvider>
+                  <StoreProvider>
+                    <RunnerProvider>
+                      <Navigation navigationRef={navigationRef} />
+                    </RunnerProvider>
+                  </StoreProvider>
+                </AccountProvider>
+                <ReminderScheduler />
+                <StorageNotice />
+                <ToastHost />
+              </StateLoader>
+            </KeyboardInsetProvider>
           </AppearanceProvider>
         </DeviceContext>
       </SafeAreaProvider>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { DELAY_SECONDS, hasServer, useBackendSwitches, useLastMail } from '../standIns/backend';
 import { useStorageSwitches } from '../standIns/storage';
 import { signInWithTestLogin, TEST_LOGINS, type TestLogin } from '../testLogins';
+import { Checkbox } from './Checkbox';
 
 const BACKEND_SWITCHES = [
   { name: 'isOffline', label: 'Offline' },
@@ -9,21 +10,6 @@ const BACKEND_SWITCHES = [
   { name: 'isFailing', label: 'Answer 500' },
   { name: 'refusesTokens', label: 'Answer 401' },
 ] as const;
-
-interface CheckboxProps {
-  label: string;
-  checked: boolean;
-  onChange: (checked: boolean) => void;
-}
-
-function Checkbox({ label, checked, onChange }: CheckboxProps) {
-  return (
-    <label>
-      <input type="checkbox" checked={checked} onChange={event => onChange(event.target.checked)} />
-      {label}
-    </label>
-  );
-}
 
 function TestLogins() {
   const [isPending, setIsPending] = useState(false);

@@ -1,4 +1,5 @@
 import { useDocumentSwitches } from '../standIns/documents';
+import { Checkbox } from './Checkbox';
 
 const DOCUMENT_SWITCHES = [
   { name: 'cancelsDialogs', label: 'Cancel the share sheet' },
@@ -12,14 +13,12 @@ export function DocumentsPanel() {
     <section>
       <h2>PDF files</h2>
       {DOCUMENT_SWITCHES.map(({ name, label }) => (
-        <label key={name}>
-          <input
-            type="checkbox"
-            checked={switches[name]}
-            onChange={event => useDocumentSwitches.setState({ [name]: event.target.checked })}
-          />
-          {label}
-        </label>
+        <Checkbox
+          key={name}
+          label={label}
+          checked={switches[name]}
+          onChange={checked => useDocumentSwitches.setState({ [name]: checked })}
+        />
       ))}
     </section>
   );

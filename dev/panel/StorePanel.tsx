@@ -5,6 +5,7 @@ import {
   setPurchaseState,
   useStoreSandbox,
 } from '../standIns/billing';
+import { Checkbox } from './Checkbox';
 
 interface SelectProps<Option> {
   label: string;
@@ -56,14 +57,11 @@ export function StorePanel() {
       >
         Refund
       </button>
-      <label>
-        <input
-          type="checkbox"
-          checked={failsToLoad}
-          onChange={event => useAdSandbox.setState({ failsToLoad: event.target.checked })}
-        />
-        Ads fail to load
-      </label>
+      <Checkbox
+        label="Ads fail to load"
+        checked={failsToLoad}
+        onChange={checked => useAdSandbox.setState({ failsToLoad: checked })}
+      />
     </section>
   );
 }

@@ -7,6 +7,7 @@ import { BrowserPager } from './BrowserPager';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { BrowserWebFrame } from './BrowserWebFrame';
 import { devDocuments } from './documents';
+import { subscribeToKeyboard } from './keyboard';
 import { devReminders } from './reminders';
 import { devStorage } from './storage';
 import { devTokenStore } from './tokenStore';
@@ -23,6 +24,7 @@ export const browserDevice: Device = {
   documents: devDocuments,
   clipboard: { setString: text => void navigator.clipboard.writeText(text) },
   haptics: { play: doNothing },
+  subscribeToKeyboard,
   hideSplash: doNothing,
   setNativeAppearance: doNothing,
   WebFrame: BrowserWebFrame,

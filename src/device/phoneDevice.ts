@@ -7,6 +7,7 @@ import { phoneBilling } from './billing';
 import { serverUrl } from './config';
 import { phoneDocuments } from './documents';
 import { phoneHaptics } from './haptics';
+import { subscribeToKeyboard } from './keyboard';
 import { PhoneGradient } from './PhoneGradient';
 import { PhonePager } from './PhonePager';
 import { PhoneTimePicker } from './PhoneTimePicker';
@@ -26,6 +27,7 @@ export const phoneDevice: Device = {
   documents: phoneDocuments,
   clipboard: Clipboard,
   haptics: phoneHaptics,
+  subscribeToKeyboard,
   hideSplash,
   setNativeAppearance: appearance =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),

@@ -37,6 +37,8 @@ export interface Device {
   documents: Documents;
   clipboard: { setString(text: string): void };
   haptics: Haptics;
+  /** Reports the soft keyboard's height, 0 once it closes. Returns a function that unsubscribes. */
+  subscribeToKeyboard: (onHeightChange: (height: number) => void) => () => void;
   hideSplash: () => void;
   /** Makes the keyboard, pickers and system bars follow the learner's choice. */
   setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;

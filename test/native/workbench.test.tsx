@@ -6,6 +6,8 @@ import { RunnerError } from '../../core/runner/runnerError';
 import { RunButton } from '../../src/components/editor/RunButton';
 import { useWorkbench } from '../../src/components/editor/useWorkbench';
 import { Workbench } from '../../src/components/editor/Workbench';
+import { KeyboardInsetProvider } from '../../src/components/root/KeyboardInsetProvider';
+import { subscribeToKeyboard } from '../../src/device/keyboard';
 import { DeviceContext } from '../../src/services/device';
 import { PhpRunnerContext } from '../../src/services/runner/runnerContext';
 
@@ -32,9 +34,11 @@ function renderWorkbench(run = jest.fn()) {
   }
   render(
     <GestureHandlerRootView>
-      <DeviceContext value={{ WebFrame, haptics }}>
+      <DeviceContext value={{ WebFrame, haptics, subscribeToKeyboard }}>
         <PhpRunnerContext value={{ run, stop() {} }}>
-          <WorkbenchScreen />
+          <KeyboardInsetProvider>
+            <WorkbenchScreen />
+          </KeyboardInsetProvider>
         </PhpRunnerContext>
       </DeviceContext>
     </GestureHandlerRootView>,
