@@ -131,7 +131,7 @@ export type Profile = v.InferOutput<typeof profileSchema>;
 export const DEFAULT_PROFILE: Profile = {
   studyDates: [],
   openUnitCount: 1,
-  fontSize: 14,
+  fontSize: 13,
   reminderTime: null,
   updatedAt: new Date(0).toISOString(),
 };

@@ -38,7 +38,7 @@ export function CodeTaskFooter({ task, hints, canRun, action }: CodeTaskFooterPr
         <View className="flex-row flex-wrap gap-2">
           <Button
             label="Hint"
-            icon="lightbulb"
+            icon={canRun ? undefined : 'lightbulb'}
             tone="secondary"
             onPress={() => setOpenSheet('hint')}
           />

@@ -12,12 +12,14 @@ import { formatRunTime } from './runOutcome';
 import type { WorkbenchModel } from './useWorkbench';
 import { isWorkspaceEmpty, WorkspaceView } from './WorkspaceView';
 
-/** What the pane leaves for the key bar and a line or two of code. */
+/** What the pane leaves for a few lines of code. */
 const RESERVED_HEIGHT = 100;
 /** The same while typing with a hardware keyboard: two rows of keys and five lines. */
 const RESERVED_EDITING_HEIGHT = 240;
 /** Below this height there is no room for the pane while the learner types. */
 const MIN_SPLIT_HEIGHT = 320;
+/** With less than this above the pane, the key bar waits until the learner types. */
+const MIN_HEIGHT_FOR_IDLE_KEY_BAR = 200;
 
 interface WorkbenchProps {
   workbench: WorkbenchModel;
@@ -34,6 +36,9 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
     isKeyboardOpen && !isEditing && (pane.tab === 'input' || pane.tab === 'page');
   const isPaneHidden = isEditing && (isKeyboardOpen || height < MIN_SPLIT_HEIGHT);
   const reservedHeight = isEditing ? RESERVED_EDITING_HEIGHT : RESERVED_HEIGHT;
+  const paneHeight = isTypingInPane ? height : pane.getHeight(height);
+  const editorHeight = height - Math.max(paneHeight, COLLAPSED_PANE_HEIGHT);
+  const hasKeyBar = isEditing || editorHeight >= MIN_HEIGHT_FOR_IDLE_KEY_BAR;
   const runTime =
     outcome.status === 'finished' && !workbench.canStop ? formatRunTime(outcome.result) : undefined;
 
@@ -47,17 +52,17 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
 
   return (
     <View
-      className="flex-1 overflow-hidden border-t border-hairline bg-code-background"
+      className="flex-1 overflow-hidden border-t border-code-key bg-code-background"
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <View className="flex-1">{workbench.isReady && <CodeEditor editor={editor} />}</View>
-      {!isTypingInPane && <KeyBar editor={editor} />}
+      {hasKeyBar && <KeyBar editor={editor} />}
       <ResizablePane
-        height={isTypingInPane ? height : pane.getHeight(height)}
+        height={paneHeight}
         maxHeight={Math.max(height - reservedHeight, COLLAPSED_PANE_HEIGHT)}
         isHidden={isPaneHidden}
-        onResize={paneHeight =>
-          pane.setHeightFraction(paneHeight > COLLAPSED_PANE_HEIGHT ? paneHeight / height : 0)
+        onResize={newHeight =>
+          pane.setHeightFraction(newHeight > COLLAPSED_PANE_HEIGHT ? newHeight / height : 0)
         }
         onToggle={pane.toggleHeight}
         header={

@@ -3,12 +3,12 @@ import type { PaneTab } from './PaneTabs';
 
 /** Fits the tabs and an error's explanation on a small phone. */
 const MIN_DEFAULT_HEIGHT = 220;
-const MIN_PAGE_HEIGHT = 340;
+const MIN_TALL_HEIGHT = 340;
 
 // Fractions of the workbench's height.
 const MIN_READABLE_FRACTION = 0.25;
 const DEFAULT_FRACTION = 0.38;
-const PAGE_FRACTION = 0.55;
+const TALL_FRACTION = 0.6;
 const FULL_FRACTION = 1;
 
 /** The output pane's selected tab and height. */
@@ -21,7 +21,8 @@ export function usePaneState(initialTab: PaneTab, startsCollapsed: boolean) {
     isOpen: chosenFraction !== 0,
     getHeight: (workbenchHeight: number) => {
       if (chosenFraction !== null) return workbenchHeight * chosenFraction;
-      if (tab === 'page') return Math.max(workbenchHeight * PAGE_FRACTION, MIN_PAGE_HEIGHT);
+      if (tab === 'page' || tab === 'custom')
+        return Math.max(workbenchHeight * TALL_FRACTION, MIN_TALL_HEIGHT);
       return Math.max(workbenchHeight * DEFAULT_FRACTION, MIN_DEFAULT_HEIGHT);
     },
     setHeightFraction: setChosenFraction,

@@ -1,11 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../../core/format';
 import { FadeIn } from '../../animations/FadeIn';
 import { useCountUp } from '../../animations/useCountUp';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { IconCircle } from '../ui/IconCircle';
+import type { IconName } from '../ui/icons';
 import { ScreenScroll } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { Sunburst } from './Sunburst';
+
+/** The artwork takes the height that the text and the statistics leave, within these bounds. */
+const ARTWORK_SIZE = { min: 120, max: 280 };
+const TEXT_HEIGHT = 250;
 
 export interface Statistic {
   label: string;
@@ -43,32 +50,44 @@ function StatisticCard({
 }
 
 interface ResultViewProps {
-  artwork: ReactNode;
+  icon: IconName;
+  isSuccess: boolean;
   title: string;
   message: string;
   statistics: [Statistic, Statistic];
 }
 
 /** The body of a quiz's score or a celebration. */
-export function ResultView({ artwork, title, message, statistics }: ResultViewProps) {
+export function ResultView({ icon, isSuccess, title, message, statistics }: ResultViewProps) {
   useAnnouncement(`${title}. ${message}`);
+  const [height, setHeight] = useState(0);
+  const size = Math.max(ARTWORK_SIZE.min, Math.min(ARTWORK_SIZE.max, height - TEXT_HEIGHT));
   return (
-    <ScreenScroll className="justify-center gap-4">
-      {artwork}
-      <FadeIn index={1}>
-        <Text role="heading" variant="hero" className="text-center">
-          {title}
-        </Text>
-        <Text color="body" className="mt-1 text-center">
-          {message}
-        </Text>
-      </FadeIn>
-      <FadeIn index={2}>
-        <View className="flex-row gap-3">
-          <StatisticCard statistic={statistics[0]} background="amber" />
-          <StatisticCard statistic={statistics[1]} background="primary" />
-        </View>
-      </FadeIn>
-    </ScreenScroll>
+    <View className="flex-1" onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      {' '}
+      <ScreenScroll className="justify-center gap-4">
+        {isSuccess ? (
+          <Sunburst icon={icon} size={size} />
+        ) : (
+          <View className="items-center">
+            <IconCircle icon={icon} tone="warning" size={ARTWORK_SIZE.min} />
+          </View>
+        )}
+        <FadeIn index={1}>
+          <Text role="heading" variant="hero" className="text-center">
+            {title}
+          </Text>
+          <Text color="body" className="mt-1 text-center">
+            {message}
+          </Text>
+        </FadeIn>
+        <FadeIn index={2}>
+          <View className="flex-row gap-3">
+            <StatisticCard statistic={statistics[0]} background="amber" />
+            <StatisticCard statistic={statistics[1]} background="primary" />
+          </View>
+        </FadeIn>
+      </ScreenScroll>
+    </View>
   );
 }

@@ -15,7 +15,6 @@ import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/icons';
 
 const RADIUS = 140;
-const SIZE = RADIUS * 2;
 const RAY_COUNT = 14;
 const ROTATION_MS = 40_000;
 
@@ -31,7 +30,7 @@ const RAYS_PATH = Array.from(
 ).join('');
 
 /** A gold icon that springs in over slowly turning rays. */
-export function Sunburst({ icon }: { icon: IconName }) {
+export function Sunburst({ icon, size }: { icon: IconName; size: number }) {
   const { colors } = useTheme();
   const degrees = useSharedValue(0);
   const scale = useSharedValue(0.3);
@@ -45,10 +44,10 @@ export function Sunburst({ icon }: { icon: IconName }) {
     <View
       aria-hidden
       className="items-center justify-center self-center overflow-hidden"
-      style={{ width: SIZE, height: SIZE }}
+      style={{ width: size, height: size }}
     >
       <Animated.View style={[StyleSheet.absoluteFill, raysStyle]}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${RADIUS * 2} ${RADIUS * 2}`}>
           <Defs>
             <RadialGradient
               id="rays"
@@ -65,7 +64,7 @@ export function Sunburst({ icon }: { icon: IconName }) {
         </Svg>
       </Animated.View>
       <Animated.View style={iconStyle}>
-        <Icon name={icon} size={132} color="gold" weight="fill" />
+        <Icon name={icon} size={size * 0.47} color="gold" weight="fill" />
       </Animated.View>
     </View>
   );

@@ -48,7 +48,7 @@ export function createMarkdownRules(variant: TextVariant, color: ColorName): Ren
     ordered_list: createContainerRule('gap-1.5'),
     list_item: (node, children, [list]) => (
       <View key={node.key} className="flex-row gap-2">
-        <Text variant={variant} color="muted">
+        <Text variant={variant} color="muted" style={{ fontVariant: ['tabular-nums'] }}>
           {list?.type === 'ordered_list'
             ? `${Number(list.attributes.start ?? 1) + node.index}.`
             : '•'}

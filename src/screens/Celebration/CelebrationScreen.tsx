@@ -1,5 +1,4 @@
 import { ResultView } from '../../components/effects/ResultView';
-import { Sunburst } from '../../components/effects/Sunburst';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenNextItem } from '../../hooks/useItemFlow';
@@ -15,7 +14,7 @@ export function CelebrationScreen({ route, navigation }: ScreenProps<'Celebratio
   const levelProgress = useLevelProgress();
   const item = course.findItem(itemId);
   if (!item) throw new Error(`No item has itemId "${itemId}".`);
-  const { icon, ...description } = describeMilestone(milestone, item, levelProgress);
+  const description = describeMilestone(milestone, item, levelProgress);
 
   const openNextScreen = () => {
     if (!navigation.isFocused()) return;
@@ -30,7 +29,7 @@ export function CelebrationScreen({ route, navigation }: ScreenProps<'Celebratio
 
   return (
     <Screen footer={<Button label="Keep going" onPress={openNextScreen} />} plainFooter>
-      <ResultView artwork={<Sunburst icon={icon} />} {...description} />
+      <ResultView isSuccess {...description} />
     </Screen>
   );
 }

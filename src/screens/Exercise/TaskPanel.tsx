@@ -14,7 +14,7 @@ interface TaskPanelProps {
 export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
   const { heading, details } = splitPrompt(prompt);
   return (
-    <View className="max-h-[38%]">
+    <View className="max-h-[36%] border-b border-hairline">
       <Pressable
         role="button"
         aria-label={`Task: ${heading}`}
@@ -44,8 +44,18 @@ export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
 /** The variables that the first test presets, shown as if they were the lines above the script. */
 export function PresetVariables({ setupCode }: { setupCode: string }) {
   return (
-    <View className="bg-code-panel pt-2.5">
-      <HighlightedCode code={`// Set for you. Each test changes the values.\n${setupCode}`} />
+    <View className="flex-row bg-code-panel">
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        className="max-h-[92px] flex-1"
+        contentContainerClassName="pt-2.5"
+      >
+        <HighlightedCode code={setupCode} />
+      </ScrollView>
+      <Text variant="tiny" color="codeMuted" maxFontSizeMultiplier={1.2} className="px-3 pt-3">
+        Set for you
+      </Text>
     </View>
   );
 }

@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { formatCount } from '../../../core/format';
 import type { QuizScore } from '../../../core/grading/quiz';
 import { QUIZ_PASS_SCORE } from '../../../core/progress/itemProgress';
 import { ResultView } from '../../components/effects/ResultView';
-import { Sunburst } from '../../components/effects/Sunburst';
 import { Button } from '../../components/ui/Button';
-import { IconCircle } from '../../components/ui/IconCircle';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { MissedAnswers } from './MissedAnswers';
@@ -71,11 +68,6 @@ export function QuizResult({ outcome, onRetake, onContinue, onClose }: QuizResul
       )}
     </>
   );
-  const retryArtwork = (
-    <View className="items-center pb-2">
-      <IconCircle icon="arrowsClockwise" tone="warning" size={128} />
-    </View>
-  );
 
   return (
     <Screen footer={footer} plainFooter>
@@ -83,7 +75,8 @@ export function QuizResult({ outcome, onRetake, onContinue, onClose }: QuizResul
         {passed && <Button label="Retake" tone="plain" size="small" onPress={onRetake} />}
       </ScreenHeader>
       <ResultView
-        artwork={passed ? <Sunburst icon="trophy" /> : retryArtwork}
+        icon={passed ? 'trophy' : 'arrowsClockwise'}
+        isSuccess={passed}
         title={passed ? 'Quiz passed' : 'Not passed yet'}
         message={describeOutcome(outcome)}
         statistics={[
