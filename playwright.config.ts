@@ -12,6 +12,7 @@ export default defineConfig({
   use: {
     // globalSetup sets APP_URL before the workers load this file.
     baseURL: process.env.APP_URL,
+    actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
     // Wide enough for the dev panel beside a 390 by 844 app.
     viewport: { width: 900, height: 876 },

@@ -40,3 +40,8 @@ export async function openTab(page, name) {
 export async function openScreen(page, name, params = undefined) {
   await page.evaluate(route => window.openScreen(route.name, route.params), { name, params });
 }
+
+/** Works while the dev panel is hidden by a narrow window. */
+export function toggleDevSwitch(page, label) {
+  return page.getByLabel(label, { exact: true }).dispatchEvent('click');
+}
