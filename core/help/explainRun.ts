@@ -9,14 +9,17 @@ import type { ErrorHelp } from './types';
 
 export type { ErrorHelp };
 
-/** Explains in plain words what went wrong when `code` gave `result`. Returns null for sound code. */
-export function explainRun(code: string, result: RunResult): ErrorHelp | null {
+/**
+ * Explains in plain words what went wrong when `code` gave `result`. Returns null for sound code.
+ * `setupCode` holds the statements that preset variables for the run, if any did.
+ */
+export function explainRun(code: string, result: RunResult, setupCode?: string): ErrorHelp | null {
   const normalizedCode = code.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const typographyHelp = explainTypography(normalizedCode);
   if (typographyHelp) return typographyHelp;
 
   // Later diagnostics tend to follow from the first. A deprecation causes none, so it ranks last.
-  const source = parseSource(normalizedCode);
+  const source = parseSource(normalizedCode, setupCode);
   const diagnostics = parseDiagnostics(result);
   const firstProblem = diagnostics.find(({ level }) => level !== 'Deprecated');
   if (firstProblem) return explainDiagnostic(source, firstProblem);

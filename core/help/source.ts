@@ -15,11 +15,25 @@ export interface Source {
   /** Every token, including whitespace, comments, HTML and the parts of strings. */
   rawTokens: PhpToken[];
   tokens: CodeToken[];
+  /** The variables that a test case's `setupCode` assigns before `code` runs, each with its `$`. */
+  presetVariables: string[];
 }
 
-export function parseSource(code: string): Source {
+export function parseSource(code: string, setupCode = ''): Source {
   const rawTokens = tokenizePhp(code);
-  return { code, lines: code.split('\n'), rawTokens, tokens: linkTokens(mergeStrings(rawTokens)) };
+  return {
+    code,
+    lines: code.split('\n'),
+    rawTokens,
+    tokens: linkTokens(mergeStrings(rawTokens)),
+    presetVariables: getAssignedVariables(setupCode),
+  };
+}
+
+function getAssignedVariables(statements: string): string[] {
+  return linkTokens(mergeStrings(tokenizePhp(statements, { startInPhp: true })))
+    .filter(token => token.kind === 'variable' && !token.opener && hasText(token.next, '='))
+    .map(token => token.text);
 }
 
 function mergeStrings(rawTokens: PhpToken[]): CodeToken[] {

@@ -7,7 +7,7 @@ export const MODIFIERS = ['public', 'private', 'protected', 'readonly', 'var'];
 
 export function getVariableNames(source: Source): string[] {
   const variables = source.rawTokens.filter(token => token.kind === 'variable');
-  return [...variables.map(token => token.text), ...PHP_SUPERGLOBALS];
+  return [...source.presetVariables, ...variables.map(token => token.text), ...PHP_SUPERGLOBALS];
 }
 
 /** Maps each token in the parameters or body of a function to its `function` keyword. */
