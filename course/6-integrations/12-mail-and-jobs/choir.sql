@@ -12,6 +12,7 @@ CREATE TABLE outbox (
 INSERT INTO tickets (email) VALUES
   ('efua@example.com'),
   ('jan@down.example');
-INSERT INTO outbox (email, subject) VALUES
+INSERT INTO outbox (email, subject)
+VALUES
   ('efua@example.com', 'Ticket 1'),
   ('jan@down.example', 'Ticket 2');

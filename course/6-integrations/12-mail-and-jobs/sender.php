@@ -5,7 +5,8 @@ function printMail(
     string $to,
     string $subject,
 ): void {
-    if (str_contains($to, '@down.example')) {
+    $domain = '@down.example';
+    if (str_contains($to, $domain)) {
         throw new RuntimeException(
             'Mail server is down',
         );

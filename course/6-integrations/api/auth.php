@@ -2,8 +2,13 @@
 function readToken(): string
 {
     $header =
-        $_SERVER['HTTP_AUTHORIZATION'] ?? '';
-    return str_starts_with($header, 'Bearer ')
+        $_SERVER['HTTP_AUTHORIZATION']
+        ?? '';
+    $isBearer = str_starts_with(
+        $header,
+        'Bearer ',
+    );
+    return $isBearer
         ? substr($header, 7)
         : '';
 }
@@ -16,9 +21,12 @@ function requireCaller(PDO $db): array
     );
     $hash = hash('sha256', readToken());
     $select->execute([$hash]);
-    $row = $select->fetch(PDO::FETCH_ASSOC);
+    $row =
+        $select->fetch(PDO::FETCH_ASSOC);
     if ($row === false) {
-        header('WWW-Authenticate: Bearer');
+        header(
+            'WWW-Authenticate: Bearer',
+        );
         sendError(401, 'Invalid token');
     }
     return $row;

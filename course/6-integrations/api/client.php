@@ -12,12 +12,13 @@ function fetchJson(string $url): array
         CURLOPT_TIMEOUT => 1,
     ]);
     $body = (string) curl_exec($curl);
+    $data = json_decode($body, true);
     return [
         'status' => curl_getinfo(
             $curl,
             CURLINFO_RESPONSE_CODE,
         ),
-        'data' => json_decode($body, true),
+        'data' => $data,
         'retryAfter' => curl_getinfo(
             $curl,
             CURLINFO_RETRY_AFTER,

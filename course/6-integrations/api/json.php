@@ -4,7 +4,9 @@ function sendJson(
     array $data,
 ): never {
     http_response_code($status);
-    header('Content-Type: application/json');
+    header(
+        'Content-Type: application/json',
+    );
     echo json_encode(
         $data,
         JSON_THROW_ON_ERROR,
@@ -16,12 +18,16 @@ function sendError(
     int $status,
     string $text,
 ): never {
-    sendJson($status, ['error' => $text]);
+    sendJson($status, [
+        'error' => $text,
+    ]);
 }
 
 function readJson(): array
 {
-    $body = file_get_contents('php://input');
+    $body = file_get_contents(
+        'php://input',
+    );
     $data = json_decode($body, true);
     if (!is_array($data)) {
         sendError(400, 'Invalid JSON');

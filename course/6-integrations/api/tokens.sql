@@ -1,4 +1,5 @@
--- Hashes of the tokens demo-kiosk and demo-staff.
+-- Hashes of the tokens
+-- demo-kiosk and demo-staff.
 CREATE TABLE tokens (
   hash TEXT PRIMARY KEY,
   client TEXT NOT NULL,

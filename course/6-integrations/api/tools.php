@@ -1,20 +1,23 @@
 <?php
 function listTools(PDO $db): never
 {
-    $rows = $db
-        ->query('SELECT id, name FROM tools')
-        ->fetchAll(PDO::FETCH_ASSOC);
+    $rows = $db->query(
+        'SELECT id, name FROM tools',
+    )->fetchAll(PDO::FETCH_ASSOC);
     sendJson(200, ['data' => $rows]);
 }
 
-function findTool(PDO $db, int $id): array
-{
+function findTool(
+    PDO $db,
+    int $id,
+): array {
     $select = $db->prepare(
         'SELECT id, name FROM tools
          WHERE id = ?',
     );
     $select->execute([$id]);
-    $tool = $select->fetch(PDO::FETCH_ASSOC);
+    $tool =
+        $select->fetch(PDO::FETCH_ASSOC);
     if ($tool === false) {
         sendError(404, 'No such tool');
     }
@@ -28,7 +31,10 @@ function readName(): string
         !is_string($name)
         || trim($name) === ''
     ) {
-        sendError(422, 'Name is required');
+        sendError(
+            422,
+            'Name is required',
+        );
     }
     return trim($name);
 }
@@ -36,15 +42,18 @@ function readName(): string
 function addTool(PDO $db): never
 {
     $db->prepare(
-        'INSERT INTO tools (name) VALUES (?)',
+        'INSERT INTO tools (name)
+         VALUES (?)',
     )->execute([readName()]);
     $id = (int) $db->lastInsertId();
     header("Location: /tools/$id");
     sendJson(201, findTool($db, $id));
 }
 
-function saveTool(PDO $db, int $id): never
-{
+function saveTool(
+    PDO $db,
+    int $id,
+): never {
     $db->prepare(
         'UPDATE tools SET name = ?
          WHERE id = ?',
@@ -52,8 +61,10 @@ function saveTool(PDO $db, int $id): never
     sendJson(200, findTool($db, $id));
 }
 
-function deleteTool(PDO $db, int $id): never
-{
+function deleteTool(
+    PDO $db,
+    int $id,
+): never {
     $db->prepare(
         'DELETE FROM tools WHERE id = ?',
     )->execute([$id]);
@@ -61,8 +72,9 @@ function deleteTool(PDO $db, int $id): never
     exit;
 }
 
-function refuseMethod(string $allow): never
-{
+function refuseMethod(
+    string $allow,
+): never {
     header("Allow: $allow");
     sendError(405, 'Method not allowed');
 }
