@@ -3,7 +3,7 @@ require __DIR__ . '/helpers.php';
 
 function getCount(string $key): int
 {
-    $text = getText($_POST, $key);
+    $text = readText($_POST, $key);
     return max(0, (int) $text);
 }
 

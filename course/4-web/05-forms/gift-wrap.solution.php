@@ -1,7 +1,8 @@
 <?php
 require __DIR__ . '/helpers.php';
 if (isPost()) {
-    $name = getText($_POST, 'recipient');
+    $name =
+        readText($_POST, 'recipient');
     $price = 20;
     if (isset($_POST['wrap'])) {
         $price += 3;

@@ -1,7 +1,8 @@
 <?php
 require __DIR__ . '/helpers.php';
 if (isPost()) {
-    $name = getText($_GET, 'recipient');
+    $name =
+        readText($_GET, 'recipient');
     $price = 20;
     if ($_POST['wrap'] === true) {
         $price += 3;

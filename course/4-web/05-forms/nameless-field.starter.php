@@ -1,7 +1,7 @@
 <?php
 require __DIR__ . '/helpers.php';
 if (isPost()) {
-    $sent = getText($_POST, 'degrees');
+    $sent = readText($_POST, 'degrees');
     printf('Saved: %d degrees', $sent);
 }
 ?>

@@ -121,8 +121,8 @@
     page.php: |
       <?php
       require __DIR__ . '/helpers.php';
-      $name = getText($_POST, 'nickname');
-      $email = getText($_POST, 'email');
+      $name = readText($_POST, 'nickname');
+      $email = readText($_POST, 'email');
       if (isPost()) {
           $errors = findErrors($name, $email);
           if ($errors === []) {

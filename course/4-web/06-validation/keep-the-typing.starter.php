@@ -1,6 +1,6 @@
 <?php
 require __DIR__ . '/helpers.php';
-$email = getText($_POST, 'email');
+$email = readText($_POST, 'email');
 $rule = FILTER_VALIDATE_EMAIL;
 $valid = filter_var($email, $rule);
 

@@ -5,8 +5,8 @@ const SIZE_ERROR = 'Choose a size.';
 const COUNT_ERROR = 'Order 1 to 10.';
 
 if (isPost()) {
-    $size = getText($_POST, 'size');
-    $count = getText($_POST, 'count');
+    $size = readText($_POST, 'size');
+    $count = readText($_POST, 'count');
     $errors = [];
     if (!in_array($size, SIZES, true)) {
         $errors[] = SIZE_ERROR;

@@ -96,5 +96,5 @@
     - name: An edited cookie
       requests:
         - { path: /, headers: { Cookie: lang=pirate }, expect: { status: 200, bodyContains: [Welcome] } }
-  hint: '`getText()` can read `$_COOKIE` as well as `$_POST`. The same array is your allow-list in both directions.'
+  hint: '`readText()` can read `$_COOKIE` as well as `$_POST`. The same array is your allow-list in both directions.'
   explanation: The cookie is set only for a known key. It is checked again on the way back in, where `??` falls back to English for anything that the visitor made up.

@@ -5,7 +5,7 @@ const GREETINGS = [
     'sw' => 'Karibu',
     'cy' => 'Croeso',
 ];
-$sent = getText($_POST, 'lang');
+$sent = readText($_POST, 'lang');
 
 if (isPost()) {
     if (isset(GREETINGS[$sent])) {
@@ -18,7 +18,7 @@ if (isPost()) {
     }
     redirectTo('/');
 }
-$language = getText($_COOKIE, 'lang');
+$language = readText($_COOKIE, 'lang');
 echo GREETINGS[$language]
     ?? GREETINGS['en'];
 ?>

@@ -5,7 +5,7 @@ const GREETINGS = [
     'sw' => 'Karibu',
     'cy' => 'Croeso',
 ];
-$sent = getText($_POST, 'lang');
+$sent = readText($_POST, 'lang');
 
 // Store a choice, or print a greeting.
 

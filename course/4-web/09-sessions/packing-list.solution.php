@@ -1,6 +1,6 @@
 <?php
 require __DIR__ . '/helpers.php';
-$item = getText($_POST, 'item');
+$item = readText($_POST, 'item');
 
 session_start();
 $list = $_SESSION['list'] ?? [];

@@ -4,7 +4,7 @@ require __DIR__ . '/session.php';
 startSession();
 $uri = $_SERVER['REQUEST_URI'];
 $path = parse_url($uri, PHP_URL_PATH);
-$town = getText($_POST, 'town');
+$town = readText($_POST, 'town');
 
 if ($town !== '') {
     $_SESSION['town'] = $town;

@@ -7,7 +7,7 @@ $_SESSION['token'] ??=
 $token = $_SESSION['token'];
 
 if (isPost()) {
-    $sent = getText($_POST, 'token');
+    $sent = readText($_POST, 'token');
     if (!hash_equals($token, $sent)) {
         http_response_code(403);
         exit('Refused');

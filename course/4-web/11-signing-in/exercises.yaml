@@ -75,7 +75,7 @@
 
       if (isPost()) {
           requireToken();
-          $name = getText($_POST, 'name');
+          $name = readText($_POST, 'name');
           $typed = $_POST['password'] ?? '';
           if (is_string($typed)
               && password_verify($typed, HASH)

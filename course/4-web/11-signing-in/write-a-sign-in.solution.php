@@ -6,7 +6,7 @@ $hashes = require __DIR__ . '/users.php';
 const ERROR = 'Wrong name or password.';
 startSession();
 
-$name = getText($_POST, 'name');
+$name = readText($_POST, 'name');
 $password = $_POST['password'] ?? '';
 if (isPost() && is_string($password)) {
     requireToken();

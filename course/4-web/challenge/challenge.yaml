@@ -10,7 +10,7 @@ hints:
   - Get an honest visitor's message on to the page first, and add the two refusals afterwards. Open the page and sign the book after each step.
   - Start the session at the top. A POST appends to a list in `$_SESSION` and redirects. `$messages` is that list, or an empty one, and the `<li>` prints each message escaped.
   - Use `??=` to put `bin2hex(random_bytes(32))` in the session only once. Do it before the POST is handled, so that the token is never empty.
-  - '`getText()` trims a field, and gives an empty string for a missing one or an array. Use it for both fields. After a 403, `exit`.'
+  - '`readText()` trims a field, and gives an empty string for a missing one or an array. Use it for both fields. After a 403, `exit`.'
   - Measure the message with `mb_strlen()`, and test that number. A truthiness test on the text would wrongly refuse the message `0`.
 explanation: |
   The order is the one that almost every form handler follows: prove where the request came from, validate it, make the change, redirect. Nothing is stored until both checks have passed.

@@ -10,12 +10,12 @@ $token = $_SESSION['token'];
 $messages = $_SESSION['messages'] ?? [];
 
 if (isPost()) {
-    $sent = getText($_POST, 'token');
+    $sent = readText($_POST, 'token');
     if (!hash_equals($token, $sent)) {
         http_response_code(403);
         exit('Please reopen the form.');
     }
-    $text = getText($_POST, 'msg');
+    $text = readText($_POST, 'msg');
     $length = mb_strlen($text);
     if ($length >= 1
         && $length <= MAX_LENGTH) {

@@ -7,7 +7,7 @@ const PASSWORD_HASHES = [
         . 'XDRzz1XygGQctjUHC1E2',
 ];
 // Verified for an unknown name, so that
-// timing does not reveal who is a member.
+// timing does not reveal valid names.
 // Its cost must match the real hashes.
 const DUMMY_HASH = '$2y$04$1dvL.Ee6QFIx9'
     . 'l2uqUwd6ONA6HidlAt1c'
@@ -18,7 +18,8 @@ function signIn(
     string $password
 ): bool {
     $name = mb_strtolower($name);
-    $hash = PASSWORD_HASHES[$name] ?? null;
+    $hash = PASSWORD_HASHES[$name]
+        ?? null;
     $isMatch = password_verify(
         $password,
         $hash ?? DUMMY_HASH

@@ -17,7 +17,7 @@ function renderTokenField(): string
 function requireToken(): void
 {
     $expected = getToken();
-    $sent = getText($_POST, 'token');
+    $sent = readText($_POST, 'token');
     if (!hash_equals($expected, $sent)) {
         http_response_code(403);
         exit('Please reopen the form.');

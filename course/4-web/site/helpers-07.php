@@ -20,7 +20,7 @@ function showPage(
 
 // Returns $input[$key] trimmed, or ''
 // if it is missing or not a string.
-function getText(
+function readText(
     array $input,
     string $key
 ): string {

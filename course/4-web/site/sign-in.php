@@ -1,7 +1,7 @@
 <?php
 require __DIR__ . '/bootstrap.php';
 if (isPost()) {
-    $name = getText($_POST, 'name');
+    $name = readText($_POST, 'name');
     $password = $_POST['password'] ?? '';
     if (is_string($password)
         && signIn($name, $password)) {
