@@ -1,11 +1,11 @@
 import type { PoolClient } from 'pg';
 import type { Account } from '../../core/records';
 import type { Usage } from '../../core/sync/planPush';
-import type { ServerContext } from '../context';
-import { getOnlyRow, runTransaction } from '../database/pool';
+import { getOnlyRow } from '../database/pool';
 import { ApiError } from '../http/apiError';
 import { resetRateLimit } from '../rateLimits/counters';
 import { getMailsPerAddressLimit } from '../rateLimits/limits';
+import type { Settings } from '../settings';
 
 /** The account cannot be deleted until the transaction of `client` ends. */
 export async function findAccount(client: PoolClient, email: string): Promise<Account | undefined> {
@@ -50,15 +50,18 @@ export async function lockAccount(
   };
 }
 
-/** Tokens, records and the certificate are deleted by cascade. */
+/**
+ * Deletes the account of `email` in the transaction of `client`, and returns whether one existed.
+ * Tokens, records and the certificate are deleted by cascade.
+ */
 export async function deleteAccount(
-  { pool, settings }: ServerContext,
-  account: Account,
-): Promise<void> {
-  await runTransaction(pool, async client => {
-    // Challenges before the account: sign-in locks in this order, so the two cannot deadlock.
-    await client.query('DELETE FROM challenges WHERE email = $1', [account.email]);
-    await client.query('DELETE FROM accounts WHERE id = $1', [account.id]);
-    await resetRateLimit(client, getMailsPerAddressLimit(settings, account.email));
-  });
+  client: PoolClient,
+  settings: Settings,
+  email: string,
+): Promise<boolean> {
+  // Challenges before the account: sign-in locks in this order, so the two cannot deadlock.
+  await client.query('DELETE FROM challenges WHERE email = $1', [email]);
+  const { rowCount } = await client.query('DELETE FROM accounts WHERE email = $1', [email]);
+  await resetRateLimit(client, getMailsPerAddressLimit(settings, email));
+  return rowCount === 1;
 }

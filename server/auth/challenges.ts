@@ -4,25 +4,30 @@ import type { ApiErrorCode } from '../../core/api/errors';
 import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from '../../core/api/limits';
 import { SIGN_IN_CODE_LENGTH } from '../../core/records';
 import type { Queryable } from '../database/pool';
+import type { CodePurpose } from '../mail/codeMail';
 import { computeHmac } from './hmac';
 
-interface ChallengeCode {
+export interface ChallengeCode {
   challengeId: string;
   code: string;
+  /** Part of the HMAC, so a code works only for what its mail announced. */
+  purpose: CodePurpose;
 }
 
-function hashCode(secret: string, { challengeId, code }: ChallengeCode): Buffer {
-  return computeHmac(secret, ['sign-in-code', challengeId, code]);
+function hashCode(secret: string, { challengeId, code, purpose }: ChallengeCode): Buffer {
+  return computeHmac(secret, ['code', purpose, challengeId, code]);
 }
 
 export async function createChallenge(
   database: Queryable,
   secret: string,
   email: string,
+  purpose: CodePurpose,
 ): Promise<ChallengeCode> {
   const challenge = {
     challengeId: randomUUID(),
     code: String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'),
+    purpose,
   };
   await database.query(
     `INSERT INTO challenges (id, email, code_hmac, expires_at)

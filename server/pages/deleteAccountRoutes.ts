@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { ApiErrorCode } from '../../core/api/errors';
 import { emailSchema, signInCodeSchema, uuidSchema } from '../../core/records';
 import { deleteAccount } from '../account/accounts';
-import { createSession, sendCode } from '../auth/signIn';
+import { redeemCode, sendCode } from '../auth/signIn';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/apiError';
 import type { App } from '../http/app';
@@ -53,6 +53,19 @@ function parseField(schema: v.GenericSchema<string>, input: string): string {
   return result.output;
 }
 
+/** Returns the address of the deleted account. */
+function deleteAccountWithCode(
+  context: ServerContext,
+  challengeId: string,
+  code: string,
+): Promise<string> {
+  const attempt = { challengeId, code, purpose: 'deleteAccount' } as const;
+  return redeemCode(context, attempt, async (client, email) => {
+    if (!(await deleteAccount(client, context.settings, email))) throw new ApiError('no_account');
+    return email;
+  });
+}
+
 export function registerDeleteAccountRoutes(app: App, context: ServerContext): void {
   app.get('/delete-account', (_request, reply) => sendForm(reply, EMPTY_FORM));
 
@@ -70,9 +83,8 @@ export function registerDeleteAccountRoutes(app: App, context: ServerContext): v
         return sendForm(reply, { email, challengeId, code: '' });
       }
       const code = parseField(signInCodeSchema, body.code);
-      const { account } = await createSession(context, { challengeId: body.challengeId, code });
-      await deleteAccount(context, account);
-      return sendPage(reply, 'Your account is deleted', renderDeleted(account));
+      const email = await deleteAccountWithCode(context, body.challengeId, code);
+      return sendPage(reply, 'Your account is deleted', renderDeleted({ email }));
     },
   );
 }

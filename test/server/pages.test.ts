@@ -3,7 +3,7 @@ import { PRIVACY_POLICY } from '../../core/privacy';
 import { createEmail, getWrongCode } from '../support/backendClient';
 import { getOutcome, setUpDatabase } from './setup';
 
-const { startServer } = setUpDatabase();
+const { database, startServer } = setUpDatabase();
 let server;
 
 beforeEach(async () => {
@@ -70,4 +70,27 @@ test('an invalid address is shown again as text, with its error', async () => {
   const html = await postForm({ email: '"Ana" <b>' });
   expect(html).toContain('value="&quot;Ana&quot; &lt;b&gt;"');
   expect(html).toContain('Enter an email address like name@example.com.');
+});
+
+test('a deletion code does not sign in', async () => {
+  const { account } = await server.signUp();
+  const { challengeId, code } = await submitEmail(account.email);
+  expect(await getOutcome(server.backend.signIn({ challengeId, code }))).toBe('wrong_code');
+});
+
+test('a sign-in code does not delete the account', async () => {
+  const { token, account } = await server.signUp();
+  await postForm(await server.receiveCode(account.email));
+  expect(await getOutcome(server.pullAll(token))).toBe('ok');
+});
+
+test('a failed deletion does not spend the code', async () => {
+  const { account } = await server.signUp();
+  const fields = await submitEmail(account.email);
+  await database.query(`CREATE TABLE blockers (account_id uuid REFERENCES accounts)`);
+  await database.query('INSERT INTO blockers SELECT id FROM accounts');
+  expect(await postForm(fields)).toContain('The server had a problem.');
+
+  await database.query('DROP TABLE blockers');
+  expect(await postForm(fields)).toContain('Your account is deleted');
 });
