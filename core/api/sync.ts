@@ -13,10 +13,12 @@ export const pushRequestSchema = v.object({
   ),
 });
 
+export const REFUSAL_REASONS = ['invalid_record', 'snippet_limit', 'record_limit'] as const;
+
 export const refusalSchema = v.object({
   /** The record's index in the request. */
   index: createIntegerSchema(0, MAX_PUSH_RECORD_COUNT - 1),
-  reason: v.picklist(['invalid_record', 'snippet_limit', 'record_limit']),
+  reason: v.picklist(REFUSAL_REASONS),
   /** Technical detail, not for display. */
   message: v.string(),
 });
@@ -38,3 +40,15 @@ export const pullReplySchema = v.object({
   certificate: v.nullable(certificateSchema),
 });
 export type PullReply = v.InferOutput<typeof pullReplySchema>;
+
+/**
+ * The app's view of a pull. It skips a record that it cannot parse, such as one written by a later
+ * release, because rejecting the page would block every record after it.
+ */
+export const lenientPullReplySchema = v.object({
+  ...pullReplySchema.entries,
+  records: v.pipe(
+    v.array(v.fallback(v.nullable(syncRecordSchema), null)),
+    v.transform(records => records.filter(record => record !== null)),
+  ),
+});

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
 import { createHttpBackend } from '../../src/services/backend/httpBackend';
+import { buildProgress } from '../support/syncRecords';
 
 async function startBackend(handleRequest, timeoutMs?) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
@@ -52,4 +53,13 @@ test('the request for ads carries no token from an earlier call', async () => {
   await backend.push('token', []);
   await backend.getAds();
   expect(authorizations).toEqual(['Bearer token', undefined]);
+});
+
+test('a pulled record of an unknown kind is skipped alone', async () => {
+  const progress = buildProgress('echo');
+  const records = [{ kind: 'bookmark', value: {} }, progress];
+  const backend = await startBackend((_request, response) =>
+    response.end(JSON.stringify({ records, cursor: 2, hasMore: false, certificate: null })),
+  );
+  expect(await backend.pull('token', 0)).toMatchObject({ records: [progress], cursor: 2 });
 });

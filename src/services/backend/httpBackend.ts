@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { adsReplySchema } from '../../../core/api/ads';
 import { challengeSchema, sessionSchema } from '../../../core/api/auth';
 import { errorReplySchema } from '../../../core/api/errors';
-import { pullReplySchema, pushReplySchema } from '../../../core/api/sync';
+import { lenientPullReplySchema, pushReplySchema } from '../../../core/api/sync';
 import { certificateSchema } from '../../../core/records';
 import type { Backend } from './backend';
 import { BackendError } from './backendError';
@@ -61,7 +61,12 @@ export function createHttpBackend(baseUrl: string, timeoutMs = DEFAULT_TIMEOUT_M
     push: (token, records) =>
       fetchReply(pushReplySchema, { method: 'POST', url: '/sync/push', token, data: { records } }),
     pull: (token, since) =>
-      fetchReply(pullReplySchema, { method: 'GET', url: '/sync/pull', token, params: { since } }),
+      fetchReply(lenientPullReplySchema, {
+        method: 'GET',
+        url: '/sync/pull',
+        token,
+        params: { since },
+      }),
     issueCertificate: (token, data) =>
       fetchReply(certificateSchema, { method: 'PUT', url: '/certificate', token, data }),
     deleteAccount: token => sendCommand({ method: 'DELETE', url: '/account', token }),
