@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { formatNumber } from './format';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_CODE_LENGTH = 20_000;
@@ -47,7 +48,7 @@ export const snippetCodeSchema = v.pipe(
   v.string(),
   v.check(
     code => code.length <= MAX_CODE_LENGTH || countCharacters(code) <= MAX_CODE_LENGTH,
-    `A snippet can hold up to ${MAX_CODE_LENGTH.toLocaleString('en-GB')} characters.`,
+    `A snippet can hold up to ${formatNumber(MAX_CODE_LENGTH)} characters.`,
   ),
 );
 

@@ -1,4 +1,5 @@
 import type { Progress } from '../records';
+import { getNextTimestamp } from '../sync/timestamps';
 
 /** An item that was never opened has no entry. */
 export type ProgressByItemId = Readonly<Record<string, Progress>>;
@@ -38,6 +39,6 @@ export function applyAttempt(record: Progress, attempt: Attempt, attemptedAt: st
     attempts: record.attempts + 1,
     xpAwarded: isDone,
     completedAt: record.completedAt ?? (isDone ? attemptedAt : null),
-    updatedAt: attemptedAt,
+    updatedAt: getNextTimestamp(record.updatedAt, new Date(attemptedAt)),
   };
 }

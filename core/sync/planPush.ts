@@ -3,7 +3,7 @@ import { describeIssue } from '../api/errors';
 import { MAX_RECORD_COUNT, MAX_SNIPPET_COUNT } from '../api/limits';
 import type { Refusal } from '../api/sync';
 import { mergeRecords } from './mergeRecords';
-import { getRecordKey, syncRecordSchema, type SyncRecord } from './syncRecord';
+import { getRecordKey, isTombstone, syncRecordSchema, type SyncRecord } from './syncRecord';
 
 /** What an account holds, as counted against its limits. */
 export interface Usage {
@@ -30,8 +30,8 @@ function countSnippets(records: SyncRecord[]): number {
   return records.filter(record => record.kind === 'snippet' && !record.value.isDeleted).length;
 }
 
-function isTombstone({ success, output }: ParsedRecord): boolean {
-  return success && output.kind === 'snippet' && output.value.isDeleted;
+function isValidTombstone({ success, output }: ParsedRecord): boolean {
+  return success && isTombstone(output);
 }
 
 function findExceededLimit(usage: Usage): Omit<Refusal, 'index'> | null {
@@ -81,7 +81,7 @@ export function planPush(
 
   // Tombstones go first, so that they free room for the new snippets of the same push.
   const entries = [...pushed.entries()].sort(
-    ([, first], [, second]) => Number(isTombstone(second)) - Number(isTombstone(first)),
+    ([, first], [, second]) => Number(isValidTombstone(second)) - Number(isValidTombstone(first)),
   );
   for (const [index, parsed] of entries) {
     if (parsed.success) {

@@ -9,8 +9,16 @@ export const syncRecordSchema = v.variant('kind', [
 ]);
 export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
 
+/** Record keys are part of the stored format, on the phone and on the server. */
+export const PROGRESS_PREFIX = 'progress:';
+export const SNIPPET_PREFIX = 'snippet:';
+
+export function isTombstone(record: SyncRecord): boolean {
+  return record.kind === 'snippet' && record.value.isDeleted;
+}
+
 export function getProgressKey(itemId: string): string {
-  return `progress:${itemId}`;
+  return PROGRESS_PREFIX + itemId;
 }
 
 /** Returns `profile`, `progress:<itemId>` or `snippet:<id>`, which is unique within an account. */
@@ -21,6 +29,6 @@ export function getRecordKey(record: SyncRecord): string {
     case 'progress':
       return getProgressKey(record.value.itemId);
     case 'snippet':
-      return `snippet:${record.value.id}`;
+      return SNIPPET_PREFIX + record.value.id;
   }
 }

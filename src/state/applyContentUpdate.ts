@@ -1,8 +1,8 @@
 import { findRemovedItemIds } from '../../core/progress/contentUpdate';
+import { getProgressKey } from '../../core/sync/syncRecord';
 import { course } from '../services/course';
 import { saveLocalFields, useLearnerStore } from './learnerStore';
 import { updateOpenUnitCount } from './profileActions';
-import { PROGRESS_PREFIX } from './storage/rowKeys';
 import { getRowStore } from './storage/rowStore';
 import { resetCursor } from './sync/syncQueue';
 
@@ -15,7 +15,7 @@ export function applyContentUpdate(): void {
   const storedVersion = state.contentVersion ?? course.contentVersion;
   for (const itemId of findRemovedItemIds(course, progress, storedVersion)) {
     delete progress[itemId];
-    getRowStore().writeRow(PROGRESS_PREFIX + itemId, null);
+    getRowStore().writeRow(getProgressKey(itemId), null);
   }
   useLearnerStore.setState({ progress });
   saveLocalFields({ contentVersion: course.contentVersion });

@@ -3,12 +3,12 @@ import { DRAFT_PREFIX } from './storage/rowKeys';
 import { getRowStore } from './storage/rowStore';
 
 interface DraftState {
-  /** False until the drafts have been read, which happens behind the first screen. */
+  /** False until the drafts have been read, which happens in the background. */
   isLoaded: boolean;
   drafts: Readonly<Record<string, string>>;
 }
 
-/** Unsaved code by key. Drafts stay on this phone. */
+/** Unsaved code and quiz answers, by the keys of draftKeys.ts. Drafts stay on this phone. */
 export const useDraftStore = create<DraftState>(() => ({ isLoaded: false, drafts: {} }));
 
 /** Mount an editor only once this is true; before that `getDraft` returns null for every key. */
@@ -33,10 +33,4 @@ export function clearDraft(key: string): void {
   delete drafts[key];
   useDraftStore.setState({ drafts });
   getRowStore().writeRow(DRAFT_PREFIX + key, null);
-}
-
-/** A key that ends in `:source` names where a draft came from and holds no unsaved code. */
-export function countDrafts(): number {
-  return Object.keys(useDraftStore.getState().drafts).filter(key => !key.endsWith(':source'))
-    .length;
 }

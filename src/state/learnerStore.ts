@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { REFUSAL_REASONS } from '../../core/api/sync';
 import type { ProgressByItemId } from '../../core/progress/itemProgress';
 import type { LearnerProgress } from '../../core/progress/units';
 import {
@@ -15,10 +16,7 @@ export const syncQueueSchema = v.object({
   /** The `since` of the next pull. */
   cursor: v.number(),
   /** By record key: `unsent`, or the reason why the server refused it. A sent record has no mark. */
-  marks: v.record(
-    v.string(),
-    v.picklist(['unsent', 'invalid_record', 'snippet_limit', 'record_limit']),
-  ),
+  marks: v.record(v.string(), v.picklist(['unsent', ...REFUSAL_REASONS])),
 });
 export type SyncQueue = v.InferOutput<typeof syncQueueSchema>;
 
@@ -30,6 +28,8 @@ interface LocalFields {
   /** Whether the learner has been taken to sign-in since the session expired. */
   hasSeenSignInPrompt: boolean;
   certificate: Certificate | null;
+  /** Set by a reissue. It is not a mark in `syncQueue`, because a sign-in resets those. */
+  hasUnsentCertificateName: boolean;
   /** Null for a guest, and until the first sync after a sign-in, which sends every record. */
   syncQueue: SyncQueue | null;
   /** The last study on this phone, in milliseconds since the epoch. */
@@ -43,7 +43,7 @@ export interface LearnerState extends LocalFields {
   profile: Profile;
   /** By id, tombstones included. Screens read them through useSnippets. */
   snippets: Readonly<Record<string, SnippetRecord>>;
-  /** False until the snippets have been read, which happens behind the first screen. */
+  /** False until the snippets have been read, which happens in the background. */
   areSnippetsLoaded: boolean;
 }
 
@@ -53,6 +53,7 @@ export const useLearnerStore = create<LearnerState>(() => ({
   account: null,
   hasSeenSignInPrompt: false,
   certificate: null,
+  hasUnsentCertificateName: false,
   syncQueue: null,
   lastStudiedAt: null,
   contentVersion: null,

@@ -6,12 +6,13 @@ import {
   profileSchema,
   progressSchema,
 } from '../../core/records';
+import { PROGRESS_PREFIX } from '../../core/sync/syncRecord';
 import type { KeyValueStorage } from '../services/storage';
 import { applyContentUpdate } from './applyContentUpdate';
 import { startDeferredLoad } from './deferredLoad';
 import { deviceSettingsSchema, useDeviceStore } from './deviceStore';
 import { syncQueueSchema, useLearnerStore, type LearnerState } from './learnerStore';
-import { DEVICE_ROW_KEY, PROGRESS_PREFIX } from './storage/rowKeys';
+import { DEVICE_ROW_KEY } from './storage/rowKeys';
 import { openRowStore, type RowStore } from './storage/rowStore';
 import { resetCursor } from './sync/syncQueue';
 
@@ -23,6 +24,7 @@ async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<Lea
       account: accountSchema,
       hasSeenSignInPrompt: v.boolean(),
       certificate: certificateSchema,
+      hasUnsentCertificateName: v.boolean(),
       syncQueue: syncQueueSchema,
       lastStudiedAt: v.number(),
       contentVersion: contentVersionSchema,
@@ -39,7 +41,7 @@ async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<Lea
 }
 
 /**
- * Loads what the first screen needs, then starts loading drafts and snippets behind it.
+ * Loads what the first screen needs, then starts loading drafts and snippets in the background.
  * Rejects if `storage` cannot be read. Nothing is written then, so the call can be repeated.
  */
 export async function loadState(storage: KeyValueStorage): Promise<void> {
@@ -52,7 +54,7 @@ export async function loadState(storage: KeyValueStorage): Promise<void> {
   useDeviceStore.setState(device ?? useDeviceStore.getInitialState());
   useLearnerStore.setState(learnerState);
   // A pull from the start restores an unreadable record from the account.
-  if (rowStore.setUnreadableRowsAside() > 0) resetCursor();
+  if (rowStore.quarantineUnreadableRows() > 0) resetCursor();
   applyContentUpdate();
   startDeferredLoad(rowStore, keys);
 }

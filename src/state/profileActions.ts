@@ -34,9 +34,9 @@ export function setReminderTime(reminderTime: string | null): void {
   updateSettings({ reminderTime: v.parse(profileSchema.entries.reminderTime, reminderTime) });
 }
 
-/** Caches the certificate, so that a reissue works offline. */
+/** Caches the server's certificate, so that a reissue works offline. */
 export function saveCertificate(certificate: Certificate): void {
-  saveLocalFields({ certificate });
+  saveLocalFields({ certificate, hasUnsentCertificateName: false });
 }
 
 export function recordStudyDate(now: Date): void {

@@ -41,7 +41,7 @@ export function recordAttempt(itemId: string, attempt: Attempt): AttemptOutcome 
   const now = new Date();
   const before = useLearnerStore.getState().progress;
   const record = before[itemId] ?? createProgress(itemId, now.toISOString());
-  const value = applyAttempt(record, attempt, getNextTimestamp(record.updatedAt, now));
+  const value = applyAttempt(record, attempt, now.toISOString());
   saveRecords([{ kind: 'progress', value }]);
   recordStudyDate(now);
   updateOpenUnitCount();

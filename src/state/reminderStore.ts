@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { Reminders } from '../services/reminders';
 import { updateDeviceSettings, useDeviceStore } from './deviceStore';
 import { useLearnerStore } from './learnerStore';
+import { createMutex } from './mutex';
 import { setReminderTime } from './profileActions';
 
 const DEFAULT_REMINDER_TIME = '19:00';
@@ -36,15 +37,14 @@ async function applySettings(reminders: Reminders): Promise<ReminderProblem | nu
   return null;
 }
 
-let lastOperation = Promise.resolve();
+const runExclusively = createMutex();
 
 /** Runs operations in order, so that a slow `schedule` cannot finish after a later `cancel`. */
 function enqueueOperation(operation: () => Promise<ReminderProblem | null>): Promise<void> {
-  lastOperation = lastOperation.then(operation).then(
+  return runExclusively(operation).then(
     problem => useReminderStore.setState({ problem }),
     () => useReminderStore.setState({ problem: 'scheduling_failed' }),
   );
-  return lastOperation;
 }
 
 /** Makes the system's schedule match the settings and the notification permission. */

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { listLosses } from '../../src/components/account/accountMessages';
 import { BackendError } from '../../src/services/backend/backendError';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { ANA, holdNextReply, launchPhone, launchSignedInPhone } from '../support/phone';
@@ -104,11 +105,29 @@ describe('after a 401', () => {
 describe('sign-out', () => {
   test('syncs first, so only drafts would be lost', async () => {
     const phone = addWork(await launchSignedInPhone());
-    expect(await phone.findUnsyncedWork()).toEqual({
-      draftCount: 1,
-      unsentCount: 0,
-      refusedCount: 0,
-    });
+    expect(listLosses(await phone.findUnsyncedWork())).toEqual(['Unsaved code in the Editor']);
+  });
+
+  test.each([
+    [['item:u1-exercise-1'], 'Your code for 1 exercise'],
+    [['item:u1-challenge', 'item:u2-challenge'], 'Your code for 2 challenges'],
+    [['example:echo-1', 'example:echo-2'], 'Your changes to 2 lesson examples'],
+    [['quiz:u1-quiz'], 'Your answers in 1 unfinished quiz'],
+    [['quiz:u1-quiz', 'quiz:u2-quiz'], 'Your answers in 2 unfinished quizzes'],
+  ])('names the drafts %j as "%s"', async (draftKeys, expectedLoss) => {
+    const phone = await launchSignedInPhone();
+    draftKeys.forEach(key => phone.saveDraft(key, 'text'));
+    expect(listLosses(await phone.findUnsyncedWork())).toEqual([expectedLoss]);
+  });
+
+  test.each([
+    ['a blank draft', 'editor', ' \n'],
+    ["the Editor's source", 'editor:source', '{}'],
+    ['the draft of a removed item', 'item:removed', 'echo 1;'],
+  ])('does not name %s as a loss', async (_name, key, text) => {
+    const phone = await launchSignedInPhone();
+    phone.saveDraft(key, text);
+    expect(listLosses(await phone.findUnsyncedWork())).toEqual([]);
   });
 
   test('offline, counts the unsent records', async () => {
@@ -200,5 +219,61 @@ describe('deletion', () => {
     await expect(phone.signOut()).rejects.toThrow('refusesWrites');
     expect(getWork(phone)).toEqual(ALL_WORK);
     expect(getWork(await phone.relaunch())).toEqual(ALL_WORK);
+  });
+
+  test('that storage refuses keeps the reminder', async () => {
+    const phone = addWork(await launchPhone());
+    await phone.getRowStore().flushWrites();
+    phone.storage.refusesWrites = true;
+    await expect(phone.signOut()).rejects.toThrow();
+    expect(phone.reminders.cancel).not.toHaveBeenCalled();
+  });
+
+  test('that storage refuses keeps the account', async () => {
+    const phone = addWork(await launchSignedInPhone());
+    await phone.runSync();
+    phone.storage.refusesWrites = true;
+    await expect(phone.deleteAccount()).rejects.toThrow();
+    expect(await getAccountWork(phone.server, ANA)).toEqual(SYNCED_WORK);
+  });
+
+  test('that cannot remove the PDF keeps the account', async () => {
+    const phone = addWork(await launchSignedInPhone());
+    await phone.runSync();
+    phone.documents.deleteAll.mockRejectedValue(new Error('EACCES'));
+    await expect(phone.deleteAccount()).rejects.toThrow('EACCES');
+    expect(await getAccountWork(phone.server, ANA)).toEqual(SYNCED_WORK);
+  });
+
+  test('is not blocked by a reminder that cannot be cancelled', async () => {
+    const phone = addWork(await launchSignedInPhone());
+    phone.reminders.cancel.mockRejectedValue(new Error('Service unavailable'));
+    await phone.deleteAccount();
+    expect(getWork(await phone.relaunch())).toEqual(NO_WORK);
+  });
+
+  test('that storage refuses after the server accepted it expires the session', async () => {
+    const phone = await launchSignedInPhone();
+    const heldReply = holdNextReply(phone, 'deleteAccount');
+    const deletion = phone.deleteAccount();
+    const { release } = await heldReply;
+    phone.storage.refusesWrites = true;
+    release();
+    await expect(deletion).rejects.toThrow('refusesWrites');
+    expect(phone.useSessionStore.getState()).toEqual({ token: null, isExpired: true });
+  });
+
+  test('requested twice offline keeps the session', async () => {
+    const phone = await launchSignedInPhone();
+    phone.backend.deleteAccount = rejectAsOffline;
+    await Promise.allSettled([phone.deleteAccount(), phone.deleteAccount()]);
+    expect(getToken(await phone.relaunch())).not.toBeNull();
+  });
+
+  test('requested while the Keychain is being read waits for the token', async () => {
+    const phone = addWork(await launchSignedInPhone());
+    await phone.runSync();
+    await Promise.all([phone.restoreSession(phone.getAccountServices()), phone.deleteAccount()]);
+    expect(await getAccountWork(phone.server, ANA)).toEqual(NO_WORK);
   });
 });

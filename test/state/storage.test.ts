@@ -17,6 +17,7 @@ test('the stored state of release 1.0.0 opens whole', async () => {
     hasStarted: true,
     account: { email: 'ana@example.test' },
     certificate: { serial: 'TL-7K2M-9QXD-4HBW', printedName: 'Ana Ruiz' },
+    hasUnsentCertificateName: true,
     profile: {
       studyDates: ['2027-01-04', '2027-01-05'],
       openUnitCount: 2,
@@ -32,7 +33,7 @@ test('the stored state of release 1.0.0 opens whole', async () => {
   expect(Object.keys(phone.getState().progress)).toHaveLength(6);
   expect(Object.keys(phone.getState().snippets)).toHaveLength(2);
   expect(phone.listSnippets()).toMatchObject([{ title: 'Café', code: '<?php\necho "☕";\n' }]);
-  expect(phone.getDraft('u2-exercise-1')).toBe('<?php $total =');
+  expect(phone.getDraft('item:u2-exercise-1')).toBe('<?php $total =');
   expect(phone.useDeviceStore.getState()).toEqual({
     appearance: 'dark',
     isPremium: true,
@@ -96,7 +97,7 @@ describe('saving', () => {
 });
 
 describe('an unreadable row', () => {
-  test.each(Object.keys(storedRows))('under %s is set aside, and the rest opens', async key => {
+  test.each(Object.keys(storedRows))('under %s is quarantined, and the rest opens', async key => {
     const storage = createMemoryStorage({ ...storedRows, [key]: '{"version":1,"da' });
     const phone = await launchPhone({ storage });
     await phone.getRowStore().flushWrites();
@@ -168,17 +169,24 @@ describe('loading', () => {
 
   test('a draft typed during the load is not replaced by the stored one', async () => {
     const { phone, finishRead } = await launchWithSnippetsPending();
-    phone.saveDraft('u2-exercise-1', 'typed');
+    phone.saveDraft('item:u2-exercise-1', 'typed');
     finishRead();
     await phone.waitForDeferredLoad();
-    expect(phone.getDraft('u2-exercise-1')).toBe('typed');
+    expect(phone.getDraft('item:u2-exercise-1')).toBe('typed');
   });
 
   test('snippets do not reappear after a sign-out during the load', async () => {
     const { phone, finishRead } = await launchWithSnippetsPending();
-    const signedOut = phone.signOut();
-    setImmediate(finishRead);
-    await Promise.all([signedOut, phone.waitForDeferredLoad()]);
+    const deferredLoad = phone.waitForDeferredLoad();
+    await phone.signOut();
+    finishRead();
+    await deferredLoad;
     expect(phone.listSnippets()).toEqual([]);
+  });
+
+  test('erasing does not wait for a read that never finishes', async () => {
+    const { phone } = await launchWithSnippetsPending();
+    await phone.signOut();
+    expect([...phone.storage.rows.keys()]).toEqual(['device']);
   });
 });

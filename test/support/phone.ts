@@ -41,6 +41,7 @@ async function importStateModules(course) {
     ...(await import('../../src/state/loadState')),
     ...(await import('../../src/state/deferredLoad')),
     ...(await import('../../src/state/learnerStore')),
+    ...(await import('../../src/state/certificateActions')),
     ...(await import('../../src/state/deviceStore')),
     ...(await import('../../src/state/draftStore')),
     ...(await import('../../src/state/profileActions')),

@@ -49,11 +49,17 @@ export function describeSyncStatus(status: SyncStatus): SyncDescription {
 }
 
 /** One line for each kind of work that a sign-out would lose. */
-export function listLosses({ draftCount, unsentCount, refusedCount }: UnsyncedWork): string[] {
-  const losses = [];
-  if (draftCount > 0) losses.push(`${formatCount(draftCount, 'draft')} of code or quiz answers`);
-  if (unsentCount > 0) losses.push(`${formatCount(unsentCount, 'change')} not synced yet`);
-  if (refusedCount > 0)
-    losses.push(`${formatCount(refusedCount, 'change')} that the server refused`);
-  return losses;
+export function listLosses({ draftCounts, unsentCount, refusedCount }: UnsyncedWork): string[] {
+  const { editor, exercise, challenge, example, quiz } = draftCounts;
+  const quizNoun = quiz === 1 ? 'quiz' : 'quizzes';
+  const losses = [
+    { count: editor, text: 'Unsaved code in the Editor' },
+    { count: exercise, text: `Your code for ${formatCount(exercise, 'exercise')}` },
+    { count: challenge, text: `Your code for ${formatCount(challenge, 'challenge')}` },
+    { count: example, text: `Your changes to ${formatCount(example, 'lesson example')}` },
+    { count: quiz, text: `Your answers in ${quiz} unfinished ${quizNoun}` },
+    { count: unsentCount, text: `${formatCount(unsentCount, 'change')} not synced yet` },
+    { count: refusedCount, text: `${formatCount(refusedCount, 'change')} that the server refused` },
+  ];
+  return losses.filter(loss => loss.count > 0).map(loss => loss.text);
 }

@@ -10,15 +10,11 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';
+import { EDITOR_DRAFT_KEY } from '../../state/draftKeys';
 import { useDraftStore } from '../../state/draftStore';
 import { useSnippet } from '../../state/snippetHooks';
 import { SaveSnippetSheet } from '../Snippets/SaveSnippetSheet';
-import {
-  EDITOR_DRAFT_KEY,
-  getSourceCode,
-  setEditorSource,
-  useEditorSource,
-} from './editorDocument';
+import { getSourceCode, setEditorSource, useEditorSource } from './editorDocument';
 
 function SnippetTitleBar({ openedSnippet }: { openedSnippet: Snippet }) {
   const currentSnippet = useSnippet(openedSnippet.id);

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { course } from '../../services/course';
+import { getDraftKey } from '../../state/draftKeys';
 import { getDraft, useDraftStore } from '../../state/draftStore';
 import { SaveSnippetSheet } from '../Snippets/SaveSnippetSheet';
 
@@ -18,7 +19,7 @@ const WORKSPACE_NOTE = 'A snippet keeps the code only, without this example’s 
 
 export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
   const { lesson, example } = findExample(course, route.params.exampleId);
-  const draftKey = `example:${example.id}`;
+  const draftKey = getDraftKey('example', example.id);
   const [hadDraft] = useState(() => getDraft(draftKey) !== null);
   const hasDraft = useDraftStore(state => draftKey in state.drafts);
   const workbench = useWorkbench({

@@ -3,11 +3,8 @@ import * as v from 'valibot';
 import { normalizeCode } from '../../../core/editor/normalizeCode';
 import { STARTER_IDS, STARTERS } from '../../../core/editor/starters';
 import { snippetSchema, type Snippet } from '../../../core/records';
+import { EDITOR_DRAFT_KEY, EDITOR_SOURCE_KEY } from '../../state/draftKeys';
 import { clearDraft, getDraft, saveDraft, useDraftStore } from '../../state/draftStore';
-
-/** The Editor tab's text, while it differs from its source. */
-export const EDITOR_DRAFT_KEY = 'editor';
-const SOURCE_KEY = 'editor:source';
 
 /** What the Editor tab's text was opened from or last saved to, which Reset returns to. */
 const sourceSchema = v.variant('kind', [
@@ -26,7 +23,7 @@ function parseSource(storedText: unknown): EditorSource {
 }
 
 export function useEditorSource(): EditorSource {
-  const storedText = useDraftStore(state => state.drafts[SOURCE_KEY]);
+  const storedText = useDraftStore(state => state.drafts[EDITOR_SOURCE_KEY]);
   return useMemo(() => parseSource(storedText), [storedText]);
 }
 
@@ -37,7 +34,7 @@ export function getSourceCode(source: EditorSource): string {
 }
 
 export function getOpenedSnippet(): Snippet | null {
-  const source = parseSource(getDraft(SOURCE_KEY));
+  const source = parseSource(getDraft(EDITOR_SOURCE_KEY));
   return source.kind === 'snippet' ? source.snippet : null;
 }
 
@@ -45,12 +42,12 @@ export function getOpenedSnippet(): Snippet | null {
 export function getUnsavedCode(): string | null {
   const code = getDraft(EDITOR_DRAFT_KEY);
   if (code === null || code.trim() === '') return null;
-  return code === getSourceCode(parseSource(getDraft(SOURCE_KEY))) ? null : code;
+  return code === getSourceCode(parseSource(getDraft(EDITOR_SOURCE_KEY))) ? null : code;
 }
 
 /** Leaves the text as it is. */
 export function setEditorSource(source: EditorSource): void {
-  saveDraft(SOURCE_KEY, JSON.stringify(source));
+  saveDraft(EDITOR_SOURCE_KEY, JSON.stringify(source));
 }
 
 export function openInEditor(source: EditorSource): void {
@@ -60,5 +57,5 @@ export function openInEditor(source: EditorSource): void {
 
 /** Detaches the Editor tab from a deleted snippet. Unsaved changes stay as a draft. */
 export function closeSnippet(snippetId: string): void {
-  if (getOpenedSnippet()?.id === snippetId) clearDraft(SOURCE_KEY);
+  if (getOpenedSnippet()?.id === snippetId) clearDraft(EDITOR_SOURCE_KEY);
 }

@@ -1,16 +1,23 @@
 import type { Challenge, SignInRequest } from '../../../core/api/auth';
 import { BackendError } from '../../services/backend/backendError';
-import { countDrafts } from '../draftStore';
+import { countDrafts, type DraftCounts } from '../draftKeys';
+import { useDraftStore } from '../draftStore';
 import { saveLocalFields, useLearnerStore } from '../learnerStore';
 import { startLearning } from '../progressActions';
 import { runSync } from '../sync/runSync';
-import { countMarks, getSyncQueue, type QueueCounts } from '../sync/syncQueue';
-import { eraseLocalData } from './eraseLocalData';
-import { endSession, getAccountServices, getBackend, useSessionStore } from './session';
+import { getQueueCounts, type QueueCounts } from '../sync/syncQueue';
+import { eraseLocalData, prepareErasure } from './eraseLocalData';
+import {
+  endSession,
+  expireSession,
+  getAccountServices,
+  getBackend,
+  useSessionStore,
+} from './session';
 
 /** What exists only on this phone. */
 export interface UnsyncedWork extends QueueCounts {
-  draftCount: number;
+  draftCounts: DraftCounts;
 }
 
 export function requestSignInCode(email: string): Promise<Challenge> {
@@ -43,7 +50,7 @@ export async function signIn(request: SignInRequest): Promise<void> {
 /** Tries one sync, then counts what a sign-out would lose. */
 export async function findUnsyncedWork(): Promise<UnsyncedWork> {
   await runSync().catch(() => undefined);
-  return { ...countMarks(getSyncQueue()), draftCount: countDrafts() };
+  return { ...getQueueCounts(), draftCounts: countDrafts(useDraftStore.getState().drafts) };
 }
 
 /** Erases the learner's data on this phone only. It works offline, and for a guest. */
@@ -62,8 +69,15 @@ export function signOut(): Promise<void> {
 export function deleteAccount(): Promise<void> {
   return endSession(async token => {
     if (token === null) throw new BackendError('unauthorized');
+    await prepareErasure();
     await getBackend().deleteAccount(token);
-    await eraseLocalData();
+    try {
+      await eraseLocalData();
+    } catch (error) {
+      // The token was deleted with the account, so the session must not resume.
+      expireSession();
+      throw error;
+    }
   });
 }
 

@@ -3,6 +3,7 @@ import type { Backend } from '../../services/backend/backend';
 import { BackendError } from '../../services/backend/backendError';
 import { useDevice, type Device } from '../../services/device';
 import { useLearnerStore } from '../learnerStore';
+import { createMutex } from '../mutex';
 
 export type AccountServices = Pick<Device, 'backend' | 'tokenStore' | 'reminders' | 'documents'>;
 
@@ -19,6 +20,9 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({ token: null, isExpired: false }));
 
 let accountServices: AccountServices | null = null;
+
+/** Restoring and ending a session both clear the token, which the other would take for a 401. */
+const runExclusively = createMutex();
 
 export function getAccountServices(): AccountServices {
   if (!accountServices) throw new Error('restoreSession(services) has not been called.');
@@ -45,15 +49,13 @@ export function useSessionStatus(): SessionStatus {
 }
 
 /** A token that survives a failed deletion is refused or discarded at the next launch. */
-export async function discardStoredToken(): Promise<void> {
+async function discardStoredToken(): Promise<void> {
   await getAccountServices()
     .tokenStore.deleteToken()
     .catch(() => undefined);
 }
 
-/** Call once per launch, after loadState. An unreadable Keychain counts as an expired session. */
-export async function restoreSession(services: AccountServices): Promise<void> {
-  accountServices = services;
+async function loadStoredToken(services: AccountServices): Promise<void> {
   useSessionStore.setState(useSessionStore.getInitialState());
   const stored = await services.tokenStore.getToken().catch(() => null);
   const { account } = useLearnerStore.getState();
@@ -66,8 +68,14 @@ export async function restoreSession(services: AccountServices): Promise<void> {
   if (stored) await discardStoredToken();
 }
 
-/** The one handler of a 401. */
-function expireSession(): void {
+/** Call once per launch, after loadState. An unreadable Keychain counts as an expired session. */
+export function restoreSession(services: AccountServices): Promise<void> {
+  accountServices = services;
+  return runExclusively(() => loadStoredToken(services));
+}
+
+/** For a token that the server no longer accepts. The data and its owner stay. */
+export function expireSession(): void {
   useSessionStore.setState({ token: null, isExpired: true });
   void discardStoredToken();
 }
@@ -89,17 +97,22 @@ export async function callWithToken<Reply>(call: AuthenticatedCall<Reply>): Prom
   return reply;
 }
 
-/** Withdraws the token from sync, then runs `cleanUp`. If that rejects, the session resumes. */
-export async function endSession(cleanUp: (token: string | null) => Promise<void>): Promise<void> {
-  const { token } = useSessionStore.getState();
-  useSessionStore.setState({ token: null });
-  try {
-    await cleanUp(token);
-  } catch (error) {
-    if (isUnauthorized(error)) expireSession();
-    else useSessionStore.setState({ token });
-    throw error;
-  }
-  useSessionStore.setState({ isExpired: false });
-  await discardStoredToken();
+/**
+ * Withdraws the token from sync, then runs `cleanUp`. If that rejects, the session resumes unless
+ * it has expired.
+ */
+export function endSession(cleanUp: (token: string | null) => Promise<void>): Promise<void> {
+  return runExclusively(async () => {
+    const { token } = useSessionStore.getState();
+    useSessionStore.setState({ token: null });
+    try {
+      await cleanUp(token);
+    } catch (error) {
+      if (isUnauthorized(error)) expireSession();
+      if (!useSessionStore.getState().isExpired) useSessionStore.setState({ token });
+      throw error;
+    }
+    useSessionStore.setState({ isExpired: false });
+    await discardStoredToken();
+  });
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
 import { getRetryDelay } from '../../services/sync/backoff';
+import { createMutex } from '../mutex';
 import { UNREADABLE_PREFIX } from './rowKeys';
 import { useStorageStatus } from './storageStatus';
 
 const FORMAT_VERSION = 1;
 
-/** Only setMany is atomic, so a removal is first written as this value and swept afterwards. */
+/** Only setMany is atomic, so a removal is first written as this value, then its key is deleted. */
 const REMOVED = '';
 
 /** SQLite before Android 12 binds at most 999 variables in one statement. */
@@ -38,7 +39,7 @@ export class RowStore {
   private readonly storage: KeyValueStorage;
   private readonly pendingRows = new Map<string, string>();
   private readonly unreadableRows = new Map<string, string>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runExclusively = createMutex();
   private queuedFlush: Promise<boolean> | null = null;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -80,7 +81,7 @@ export class RowStore {
    * Moves the rows that reads could not parse to keys that nothing overwrites, and returns their
    * number. Call it before the results of those reads can be edited.
    */
-  setUnreadableRowsAside(): number {
+  quarantineUnreadableRows(): number {
     const rowCount = this.unreadableRows.size;
     for (const [key, text] of this.unreadableRows) {
       this.pendingRows.set(`${UNREADABLE_PREFIX}${Date.now()}:${key}`, text);
@@ -129,12 +130,6 @@ export class RowStore {
     return null;
   }
 
-  private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
-  }
-
   private async commitPendingRows(): Promise<boolean> {
     clearTimeout(this.retryTimer);
     const rows = new Map(this.pendingRows);
@@ -158,7 +153,7 @@ export class RowStore {
     if (rows.size === 0) return;
     await this.storage.setMany(Object.fromEntries(rows));
     const removedKeys = [...rows.keys()].filter(key => rows.get(key) === REMOVED);
-    // A key that a failed sweep leaves behind has no data and reads as missing.
+    // A key that a failed removeMany leaves behind has no data and reads as missing.
     await Promise.allSettled(chunkKeys(removedKeys).map(chunk => this.storage.removeMany(chunk)));
   }
 }

@@ -5,7 +5,7 @@ interface StorageStatus {
   hasFailedWrite: boolean;
   /** The last attempt to read drafts and snippets failed. */
   hasFailedRead: boolean;
-  /** Rows that could not be parsed since launch and were set aside. */
+  /** Rows that could not be parsed since launch and were quarantined. */
   unreadableRowCount: number;
 }
 

@@ -1,9 +1,11 @@
 import { takePushBatch } from '../../../core/sync/pushBatch';
-import { callWithToken, useSessionStore, type AuthenticatedCall } from '../account/session';
+import { callWithToken, useSessionStore } from '../account/session';
 import { waitForDeferredLoad } from '../deferredLoad';
+import { pushCertificateName } from './certificateSync';
 import {
   applyPullReply,
   applyPushReply,
+  getQueueCounts,
   getSyncQueue,
   listUnsentRecords,
   removeOrphanedMarks,
@@ -37,8 +39,9 @@ async function exchangeRecords(token: string | null): Promise<void> {
     removeOrphanedMarks();
     do {
       await pushUnsentRecords();
+      await pushCertificateName();
       await pullChangedRecords();
-    } while (listUnsentRecords().length > 0);
+    } while (getQueueCounts().unsentCount > 0);
   } finally {
     runningSyncs.delete(token);
   }
@@ -50,10 +53,4 @@ export function runSync(): Promise<void> {
   const sync = runningSyncs.get(token) ?? exchangeRecords(token);
   runningSyncs.set(token, sync);
   return sync;
-}
-
-/** An authenticated call that needs the server to have the learner's current records. */
-export async function callAfterSync<Reply>(call: AuthenticatedCall<Reply>): Promise<Reply> {
-  await runSync();
-  return callWithToken(call);
 }

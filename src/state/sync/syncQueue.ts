@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import type { PullReply, PushReply } from '../../../core/api/sync';
+import type { Certificate } from '../../../core/records';
 import { mergeRecords } from '../../../core/sync/mergeRecords';
-import { getRecordKey, type SyncRecord } from '../../../core/sync/syncRecord';
+import { getRecordKey, isTombstone, type SyncRecord } from '../../../core/sync/syncRecord';
 import { course } from '../../services/course';
 import { saveLocalFields, useLearnerStore, type SyncQueue } from '../learnerStore';
 import { findLocalRecord, listLocalRecords, markUnsent, storeRecords } from '../localRecords';
@@ -19,14 +21,18 @@ export function getSyncQueue(): SyncQueue {
   return { cursor: 0, marks: Object.fromEntries(entries) };
 }
 
-export function countMarks(queue: SyncQueue | null): QueueCounts {
+export function countChanges(
+  queue: SyncQueue | null,
+  hasUnsentCertificateName: boolean,
+): QueueCounts {
   const marks = Object.values(queue?.marks ?? {});
+  if (hasUnsentCertificateName) marks.push('unsent');
   const unsentCount = marks.filter(mark => mark === 'unsent').length;
   return { unsentCount, refusedCount: marks.length - unsentCount };
 }
 
-function isTombstone(record: SyncRecord): boolean {
-  return record.kind === 'snippet' && record.value.isDeleted;
+export function getQueueCounts(): QueueCounts {
+  return countChanges(getSyncQueue(), useLearnerStore.getState().hasUnsentCertificateName);
 }
 
 /** Tombstones come first: they make room for new snippets in a full account. */
@@ -71,6 +77,11 @@ export function applyPushReply(batch: SyncRecord[], reply: PushReply): void {
   saveLocalFields({ syncQueue: { ...queue, marks } });
 }
 
+function applyPulledCertificate(pulled: Certificate): void {
+  const { certificate, hasUnsentCertificateName } = useLearnerStore.getState();
+  if (!hasUnsentCertificateName && !isEqual(pulled, certificate)) saveCertificate(pulled);
+}
+
 /** Runs in one tick, so the records, marks and cursor are stored in one atomic write. */
 export function applyPullReply({ records, cursor, certificate }: PullReply): void {
   const queue = getSyncQueue();
@@ -87,9 +98,5 @@ export function applyPullReply({ records, cursor, certificate }: PullReply): voi
     requeueRefusedRecords();
   }
   updateOpenUnitCount();
-
-  // For the same certificate the local copy stays: its name may have been changed offline.
-  if (certificate && certificate.id !== useLearnerStore.getState().certificate?.id) {
-    saveCertificate(certificate);
-  }
+  if (certificate) applyPulledCertificate(certificate);
 }

@@ -4,7 +4,7 @@ import { isUnauthorized, useSessionStore } from '../account/session';
 import { useLearnerStore } from '../learnerStore';
 import { queryClient } from '../queryClient';
 import { runSync } from './runSync';
-import { countMarks, requeueRefusedRecords } from './syncQueue';
+import { countChanges, requeueRefusedRecords } from './syncQueue';
 
 /** Lets the changes of one action, such as a pass and opening the next item, share a push. */
 const DEBOUNCE_MS = 1_000;
@@ -40,10 +40,14 @@ export function startSyncScheduler(): () => void {
   const unsubscribeFromSession = useSessionStore.subscribe((session, previous) => {
     if (session.token !== previous.token) void restartSync();
   });
-  const unsubscribeFromLearner = useLearnerStore.subscribe(({ syncQueue }, previous) => {
-    if (syncQueue?.marks === previous.syncQueue?.marks) return;
+  const unsubscribeFromLearner = useLearnerStore.subscribe((learner, previous) => {
+    const { syncQueue, certificate, hasUnsentCertificateName } = learner;
+    if (syncQueue?.marks === previous.syncQueue?.marks && certificate === previous.certificate) {
+      return;
+    }
     clearTimeout(debounceTimer);
-    if (countMarks(syncQueue).unsentCount > 0) debounceTimer = setTimeout(requestSync, DEBOUNCE_MS);
+    const { unsentCount } = countChanges(syncQueue, hasUnsentCertificateName);
+    if (unsentCount > 0) debounceTimer = setTimeout(requestSync, DEBOUNCE_MS);
   });
 
   return () => {

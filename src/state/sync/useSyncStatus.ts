@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLearnerStore } from '../learnerStore';
-import { countMarks, type QueueCounts } from './syncQueue';
+import { countChanges, type QueueCounts } from './syncQueue';
 import { syncQuery } from './syncScheduler';
 
 export interface SyncStatus extends QueueCounts {
@@ -15,8 +15,9 @@ export interface SyncStatus extends QueueCounts {
 export function useSyncStatus(): SyncStatus {
   const query = useQuery({ ...syncQuery, enabled: false });
   const syncQueue = useLearnerStore(state => state.syncQueue);
+  const hasUnsentCertificateName = useLearnerStore(state => state.hasUnsentCertificateName);
   return {
-    ...countMarks(syncQueue),
+    ...countChanges(syncQueue, hasUnsentCertificateName),
     isSyncing: query.isFetching && query.failureCount === 0,
     error: query.fetchStatus === 'idle' ? null : query.failureReason,
     syncedAt: query.dataUpdatedAt || null,
