@@ -1,12 +1,15 @@
-import { SCRIPT_FILE_NAME, TEST_CASE_FILE_NAMES, type Diagnostic } from './diagnostics';
+import { SCRIPT_FILE_NAME, type Diagnostic } from './diagnostics';
+import { findEntryLine } from './inspect/includes';
 import { ARRAY_RULES } from './rules/arrays';
 import { BRACKET_RULES } from './rules/brackets';
 import { CALLBACK_RULES } from './rules/callbacks';
 import { CLASS_RULES } from './rules/classes';
 import { DATABASE_RULES } from './rules/databases';
+import { EXCEPTION_RULES } from './rules/exceptions';
 import { FUNCTION_RULES } from './rules/functions';
 import { GENERAL_RULES, THROWN_EXCEPTION_RULE } from './rules/general';
 import { INTEGRATION_RULES } from './rules/integrations';
+import { MAGIC_MEMBER_RULES } from './rules/magicMembers';
 import { NAME_RULES } from './rules/names';
 import { OBJECT_RULES } from './rules/objects';
 import { OLD_CODE_RULES } from './rules/oldCode';
@@ -17,6 +20,7 @@ import { SYNTAX_RULES } from './rules/syntax';
 import { TAG_RULES } from './rules/tags';
 import { TEST_CASE_RULES } from './rules/testCases';
 import { VALUE_RULES } from './rules/values';
+import { VARIABLE_RULES } from './rules/variables';
 import { WEB_RULES } from './rules/web';
 import { WRONG_SYMBOL_RULES } from './rules/wrongSymbols';
 import { getLineCode, type Source } from './source';
@@ -25,8 +29,8 @@ import type { ErrorHelp, Finding, HelpRule, RuleContext, TemplateValues } from '
 
 /** The first rule that applies wins, so specific causes come before general ones. */
 const HELP_RULES: readonly HelpRule[] = [
+  ...EXCEPTION_RULES,
   THROWN_EXCEPTION_RULE,
-  ...TEST_CASE_RULES,
   ...TAG_RULES,
   ...QUOTE_RULES,
   ...BRACKET_RULES,
@@ -39,6 +43,8 @@ const HELP_RULES: readonly HelpRule[] = [
   ...WEB_RULES,
   ...DATABASE_RULES,
   ...INTEGRATION_RULES,
+  ...MAGIC_MEMBER_RULES,
+  ...VARIABLE_RULES,
   ...NAME_RULES,
   ...VALUE_RULES,
   ...FUNCTION_RULES,
@@ -54,19 +60,9 @@ function matchGroups(pattern: RegExp | undefined, text: string): TemplateValues 
   return match && { ...match.groups };
 }
 
-/** For a diagnostic in another file, the line of the script that called into it or included it. */
-function findEntryLine(source: Source, { file, callLines }: Diagnostic): number | undefined {
-  const fileName = file?.split('/').pop();
-  if (!fileName) return undefined;
-  const include = source.tokens.find(
-    ({ kind, text }) => kind === 'string' && text.includes(fileName),
-  );
-  return callLines[0] ?? include?.line;
-}
-
-function getLocationNote({ file }: Diagnostic): string {
+function getLocationNote({ file, isFromTestCase }: Diagnostic): string {
   if (file === null || file === SCRIPT_FILE_NAME) return '';
-  return TEST_CASE_FILE_NAMES.includes(file)
+  return isFromTestCase
     ? ' This came up while a test case was using your code.'
     : ' PHP met this in `{file}`, on line {reportedLine}.';
 }
@@ -91,7 +87,8 @@ function renderRule(rule: HelpRule, context: RuleContext, finding: Finding): Err
 export function explainDiagnostic(source: Source, diagnostic: Diagnostic): ErrorHelp | null {
   const line = diagnostic.file === SCRIPT_FILE_NAME ? diagnostic.line : 0;
   const lineCode = getLineCode(source, line);
-  for (const rule of HELP_RULES) {
+  const rules = diagnostic.isFromTestCase ? [...TEST_CASE_RULES, ...HELP_RULES] : HELP_RULES;
+  for (const rule of rules) {
     const messageValues = matchGroups(rule.message, diagnostic.message);
     const codeValues = messageValues && matchGroups(rule.code, lineCode);
     if (!codeValues) continue;

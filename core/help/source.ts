@@ -15,8 +15,8 @@ export interface Source {
   /** Every token, including whitespace, comments, HTML and the parts of strings. */
   rawTokens: PhpToken[];
   tokens: CodeToken[];
-  /** The variables that a test case's `setupCode` assigns before `code` runs, each with its `$`. */
-  presetVariables: string[];
+  /** The tokens of the `setupCode` that preset variables and constants before `code` ran. */
+  setupTokens: CodeToken[];
 }
 
 export function parseSource(code: string, setupCode = ''): Source {
@@ -26,14 +26,20 @@ export function parseSource(code: string, setupCode = ''): Source {
     lines: code.split('\n'),
     rawTokens,
     tokens: linkTokens(mergeStrings(rawTokens)),
-    presetVariables: getAssignedVariables(setupCode),
+    setupTokens: parseStatements(setupCode),
   };
 }
 
-function getAssignedVariables(statements: string): string[] {
-  return linkTokens(mergeStrings(tokenizePhp(statements, { startInPhp: true })))
-    .filter(token => token.kind === 'variable' && !token.opener && hasText(token.next, '='))
-    .map(token => token.text);
+/** Parses PHP code that has no opening tag. */
+export function parseStatements(statements: string): CodeToken[] {
+  return linkTokens(mergeStrings(tokenizePhp(statements, { startInPhp: true })));
+}
+
+/** The variables that the `setupCode` assigns in the global scope. */
+export function getPresetVariables({ setupTokens }: Source): CodeToken[] {
+  return setupTokens.filter(
+    token => token.kind === 'variable' && !token.opener && hasText(token.next, '='),
+  );
 }
 
 function mergeStrings(rawTokens: PhpToken[]): CodeToken[] {

@@ -94,6 +94,20 @@ describe('errors outside index.php', () => {
     expect(help.line).toBe(3);
   });
 
+  it('marks the second require of a file that declares a function', async () => {
+    const workspace = { files: { 'prices.php': '<?php function getPrice() {}' } };
+    const help = await php.getHelp('<?php\nrequire "prices.php";\nrequire "prices.php";', {
+      workspace,
+    });
+    expect(help).toMatchObject({ line: 3, title: 'This file is loaded twice' });
+  });
+
+  it('does not mark the require for a warning that a later call may have raised', async () => {
+    const workspace = { files: { 'rows.php': '<?php function printRow($row) { echo $row[0]; }' } };
+    const help = await php.getHelp('<?php\nrequire "rows.php";\nprintRow([]);', { workspace });
+    expect(help.line).toBeNull();
+  });
+
   it('marks a misspelt declaration that a test case calls by its right name', async () => {
     const help = await php.getHelp('<?php\nfunction adTax() {}', { testCode: 'addTax();' });
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining('Rename `adTax`') });

@@ -23,6 +23,7 @@ export function setUpPhp() {
   return {
     run: (code, options?) => runner.run(code, options),
     request: (code, request) => runner.request(code, request),
-    getHelp: async (code, options?) => explainRun(code, await runner.run(code, options)),
+    getHelp: async (code, options?) =>
+      explainRun(code, await runner.run(code, options), options?.setupCode),
   };
 }

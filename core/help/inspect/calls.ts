@@ -1,7 +1,7 @@
 import { SCRIPT_FILE_NAME } from '../diagnostics';
-import { findNearName } from '../nearName';
 import { getLineTokens, hasText } from '../source';
 import type { Finding, RuleContext } from '../types';
+import { getEnclosingFunctions } from './variables';
 
 const CALL_SITE = /(?:called|passed) in (\S+) on line (\d+)/;
 const OUTPUT_START = /(?:output started at|sent from) ([^\s:]+)(?::| on line )(\d+)/;
@@ -31,15 +31,11 @@ export function findOutputStart({ diagnostic }: RuleContext): Finding | null {
   return findLocation(OUTPUT_START, diagnostic.message);
 }
 
-/** Finds a method such as `_construct` or `constructor`, which PHP never calls by itself. */
-export function findMisspeltConstructor({ source }: RuleContext): Finding | null {
-  const method = source.tokens.find(
-    ({ text, previous }) => hasText(previous, 'function') && isMisspeltConstructor(text),
-  );
-  return method ? { line: method.line, values: { method: method.text } } : null;
-}
-
-function isMisspeltConstructor(name: string): boolean {
-  if (['construct', 'constructor', '__init__'].includes(name)) return true;
-  return /^_+c/.test(name) && findNearName(name, ['__construct']) !== undefined;
+/** Applies when the reported line is outside any function, and below the start of the output. */
+export function findOutputAbove(context: RuleContext): Finding | null {
+  const { source, line } = context;
+  const output = findOutputStart(context);
+  if (!output?.line || output.line >= line) return null;
+  const functions = getEnclosingFunctions(source);
+  return getLineTokens(source, line).some(token => functions.get(token)) ? null : output;
 }

@@ -23,7 +23,9 @@ function getConstantNames(source: Source): string[] {
     source,
     token => hasText(token.previous?.previous, 'const') && hasText(token.next, '='),
   );
+  const presets = source.setupTokens.filter(token => hasText(token.previous, 'const'));
   return [
+    ...presets.map(token => token.text),
     ...getDeclaredNames(source, 'const', 'case'),
     ...typedNames,
     ...definedNames.map(text => text.slice(1, -1)),

@@ -1,10 +1,11 @@
 import { findNearName } from '../nearName';
-import { findLastToken, type CodeToken, type Source } from '../source';
+import { findLastToken, hasText, type CodeToken, type Source } from '../source';
 import type { Finding, RuleContext } from '../types';
 
 const SQL_KEYWORDS = `SELECT FROM WHERE INSERT INTO VALUES UPDATE DELETE CREATE TABLE ORDER GROUP
   HAVING LIMIT OFFSET JOIN PRIMARY ALTER INDEX`.split(/\s+/);
 const SQL_START = /\b(?:select|from|where|insert|into|update|delete|table|values)\b/i;
+const QUOTED_VARIABLE = /'%?\{?(\$\w+)/;
 
 function isSqlString(token: CodeToken): boolean {
   return token.kind === 'string' && SQL_START.test(token.text);
@@ -19,7 +20,7 @@ function containsTerm(text: string, term: string): boolean {
 }
 
 /** The last SQL string with `term`, up to the end of the statement on `line`. */
-function findQuery(source: Source, line: number, term: string): CodeToken | undefined {
+function findQuery(source: Source, line: number, term = ''): CodeToken | undefined {
   const statementEnd = source.tokens.find(token => token.line >= line && token.text === ';');
   if (line === 0 || !statementEnd) return undefined;
   return findLastToken(
@@ -51,4 +52,23 @@ export function suggestSqlKeyword(context: RuleContext): Finding {
   const name = context.values.name?.toUpperCase() ?? '';
   const suggestion = SQL_KEYWORDS.includes(name) ? undefined : findNearName(name, SQL_KEYWORDS);
   return { ...findQueryLine(context), suggestion };
+}
+
+/** Applies when `values.name`, where the SQL broke, can only come from a variable in quotes. */
+export function findInterpolatedValue({ source, line, values }: RuleContext): Finding | null {
+  const query = findQuery(source, line);
+  if (!query || containsTerm(query.text, values.name ?? '')) return null;
+  const variable = QUOTED_VARIABLE.exec(query.text)?.[1];
+  if (!variable) return null;
+  const lineIndex = query.text.split('\n').findIndex(text => QUOTED_VARIABLE.test(text));
+  return { line: query.line + lineIndex, values: { variable } };
+}
+
+/** Finds a blank string passed to `query()` or `prepare()`, or as the argument after `$db`. */
+export function findBlankQuery({ source }: RuleContext): Finding | null {
+  const query = source.tokens.find(
+    ({ text, previous }) =>
+      /^["']\s*["']$/.test(text) && hasText(previous?.previous, 'query', 'prepare', '$db'),
+  );
+  return query ? { line: query.line } : null;
 }

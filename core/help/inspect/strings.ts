@@ -4,6 +4,8 @@ import type { Finding, RuleContext } from '../types';
 const VALID_TOKEN_AFTER_STRING =
   /^(?:[;,.)\]}:?+]|\?>|=>|[=!]==?|&&|\|\||\?\?|\|>|and|or|xor|as)$/i;
 const CODE_BEFORE_STRING = /(?:[(=.,[]|[?:] |=>|\b(?:echo|print|return|case)) ?["']$|,\s+["']$/;
+/** A string whose first escaped quote is followed by what would follow the end of a string. */
+const ESCAPED_CLOSING_QUOTE = /^(["'])(?:[^\\\n]|\\(?!\1).)*\\\1 ?(?:[,;.)\]:?\n]|[=!]=|=>)/;
 const CONTEXT_LENGTH = 40;
 
 function isQuotedString(token: CodeToken): boolean {
@@ -53,8 +55,8 @@ export function findMissingQuote({ source, line }: RuleContext): Finding | null 
 /** Finds a string whose closing quote is escaped by mistake, as in `'C:\'`. */
 export function findEscapedClosingQuote(context: RuleContext): Finding | null {
   const finding = findMissingQuote(context);
-  const lineText = context.source.lines[(finding?.line ?? 0) - 1] ?? '';
-  return /\\["']\)?;$/.test(lineText.trimEnd()) ? finding : null;
+  const tokens = getLineTokens(context.source, finding?.line ?? 0);
+  return tokens.some(({ text }) => ESCAPED_CLOSING_QUOTE.test(text)) ? finding : null;
 }
 
 /** Finds an apostrophe or quotation that ends its string early, as in `'It's'` or `"a "b" c"`. */

@@ -1,25 +1,50 @@
 import { PHP_SUPERGLOBALS } from '../../php/builtinNames';
 import { findNearName } from '../nearName';
-import { findLastToken, getLineTokens, hasText, type CodeToken, type Source } from '../source';
+import {
+  findLastToken,
+  getLineTokens,
+  getPresetVariables,
+  hasText,
+  type CodeToken,
+  type Source,
+} from '../source';
 import type { Finding, RuleContext } from '../types';
 
 export const MODIFIERS = ['public', 'private', 'protected', 'readonly', 'var'];
 
 export function getVariableNames(source: Source): string[] {
-  const variables = source.rawTokens.filter(token => token.kind === 'variable');
-  return [...source.presetVariables, ...variables.map(token => token.text), ...PHP_SUPERGLOBALS];
+  const variables = [
+    ...getPresetVariables(source),
+    ...source.rawTokens.filter(token => token.kind === 'variable'),
+  ];
+  return [...variables.map(token => token.text), ...PHP_SUPERGLOBALS];
 }
 
-/** Maps each token in the parameters or body of a function to its `function` keyword. */
+/** Whether `token` is the `get` or `set` that starts a hook in the braces after a property. */
+function isHookName(token: CodeToken): boolean {
+  if (!hasText(token, 'get', 'set') || !hasText(token.previous, '{', '}', ';')) return false;
+  let property = token.opener?.previous;
+  while (property && property.kind !== 'variable' && !hasText(property, ')', '{', '}', ';')) {
+    property = property.previous;
+  }
+  return property?.kind === 'variable';
+}
+
+/** Maps each token in a function or property hook to its `function`, `get` or `set` keyword. */
 export function getEnclosingFunctions(source: Source): Map<CodeToken, CodeToken | undefined> {
   const functions = new Map<CodeToken, CodeToken | undefined>();
   let header: CodeToken | undefined;
   for (const token of source.tokens) {
-    if (hasText(token, 'function')) header = token;
+    if (hasText(token, 'function') || isHookName(token)) header = token;
     functions.set(token, header ?? (token.opener && functions.get(token.opener)));
     if (hasText(token, '{', ';')) header = undefined;
   }
   return functions;
+}
+
+/** Whether `token` is a modifier, or the `)` of one such as `private(set)`. */
+function isModifierEnd(token: CodeToken | undefined): boolean {
+  return hasText(token, ...MODIFIERS) || (hasText(token, ')') && hasText(token?.previous, 'set'));
 }
 
 /** Whether `variable` follows a modifier and an optional type, as in `private ?int $age`. */
@@ -29,7 +54,7 @@ export function isPropertyDeclaration(variable: CodeToken): boolean {
   return (
     variable.kind === 'variable' &&
     !hasText(previous, '(', ',') &&
-    precedingTokens.some(token => hasText(token, ...MODIFIERS))
+    precedingTokens.some(isModifierEnd)
   );
 }
 
@@ -55,7 +80,9 @@ function classifyUndefinedVariable(
   const functions = getEnclosingFunctions(source);
   const scope = functions.get(use);
   const occurrences = source.tokens.filter(token => token.text === name);
-  const assignments = occurrences.filter(isAssignment);
+  const assignments = occurrences.filter(
+    token => isAssignment(token) && !isPropertyDeclaration(token),
+  );
 
   const localAssignment = assignments.find(token => functions.get(token) === scope);
   if (localAssignment && localAssignment.line !== line) {
@@ -68,6 +95,7 @@ function classifyUndefinedVariable(
   const assignment = assignments.find(token => functions.get(token) !== scope);
   if (!assignment) return null;
   if (!scope) return { problem: 'local', assignment };
+  if (isHookName(scope)) return null;
   return { problem: hasText(scope.next, '(') ? 'closure' : 'global', assignment };
 }
 
@@ -76,6 +104,37 @@ export function findScopeProblem(context: RuleContext, problem: ScopeProblem): F
   const result = classifyUndefinedVariable(context);
   if (result?.problem !== problem) return null;
   return { values: { assignmentLine: String(result.assignment.line) } };
+}
+
+/** Applies when a function on the reported line reads `values.name`, which is preset outside it. */
+export function findPresetOutOfScope({ source, line, values }: RuleContext): Finding | null {
+  const name = `$${values.name}`;
+  if (!getPresetVariables(source).some(token => token.text === name)) return null;
+  const functions = getEnclosingFunctions(source);
+  const isReadInFunction = getLineTokens(source, line).some(
+    token => token.text.includes(name) && functions.get(token),
+  );
+  return isReadInFunction ? {} : null;
+}
+
+const MIN_PREFIX_LENGTH = '$abc'.length;
+
+/** Finds `"$gramsg"`: an interpolated name that is another variable followed by more letters. */
+export function findVariablePrefix({ source, line, values }: RuleContext): Finding | null {
+  const name = `$${values.name}`;
+  const isInterpolated = source.rawTokens.some(
+    token => token.line === line && token.text === name && token.stringStart !== undefined,
+  );
+  if (!isInterpolated) return null;
+  const variableNames = getVariableNames(source);
+  const nearName = findNearName(name, variableNames);
+  const prefix = (nearName ? [nearName] : variableNames).find(
+    candidate =>
+      candidate.length >= MIN_PREFIX_LENGTH &&
+      name.startsWith(candidate) &&
+      /^[a-z_]/.test(name.slice(candidate.length)),
+  );
+  return prefix ? { suggestion: prefix, values: { suffix: name.slice(prefix.length) } } : null;
 }
 
 export function findNearVariable({ source, values }: RuleContext): Finding | null {

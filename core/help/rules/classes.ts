@@ -1,3 +1,4 @@
+import { findClassLine } from '../inspect/classes';
 import type { HelpRule } from '../types';
 
 /** Mistakes in declaring or instantiating a class, interface or enum. */
@@ -80,6 +81,13 @@ export const CLASS_RULES: HelpRule[] = [
     message: /^(?<name>\S+) has #\[\\Override\] attribute/,
     title: '{name} overrides nothing',
     text: 'No parent class or interface has a member with this name. Check the spelling against the parent.',
+    lessonId: 'attributes',
+  },
+  {
+    message: /Attempting to use non-attribute class "(?<owner>\S+)" as attribute/,
+    inspect: findClassLine,
+    title: '{owner} is not marked as an attribute',
+    text: 'Put `#[\\Attribute]` on the line above its class.',
     lessonId: 'attributes',
   },
   {

@@ -1,4 +1,10 @@
-import { findQueryLine, suggestSqlKeyword, suggestSqlName } from '../inspect/sql';
+import {
+  findBlankQuery,
+  findInterpolatedValue,
+  findQueryLine,
+  suggestSqlKeyword,
+  suggestSqlName,
+} from '../inspect/sql';
 import { findValueOrigin } from '../inspect/variables';
 import type { HelpRule } from '../types';
 
@@ -30,6 +36,27 @@ export const DATABASE_RULES: HelpRule[] = [
     title: 'The {kind} {name} already exists',
     text: 'Create it only once, or add `IF NOT EXISTS` before its name.',
     lessonId: 'first-table',
+  },
+  {
+    message: /Cannot add a NOT NULL column with default value NULL/,
+    title: 'The new column needs a default',
+    text: "The rows already in the table need a value for it. Add one, as in `NOT NULL DEFAULT ''`, or leave out `NOT NULL`.",
+    lessonId: 'migrations-and-indexes',
+  },
+  {
+    message:
+      /^foreach\(\).* false given|function (?:fetch\w*|execute)\(\) on false|\(\$query\) must not be empty/,
+    inspect: findBlankQuery,
+    title: 'The query is empty',
+    text: 'Write the SQL between the quotes.',
+    lessonId: 'reading-rows',
+  },
+  {
+    message: /near "(?<name>.+)": syntax error/,
+    inspect: findInterpolatedValue,
+    title: 'A value has broken the SQL',
+    text: 'A variable such as `{variable}` is pasted into the query, so an apostrophe in it ends the text early. Put a `?` there, `prepare()` the query, and pass the value to `execute()`.',
+    lessonId: 'adding-rows',
   },
   {
     message: /near "(?<name>.+)": syntax error/,

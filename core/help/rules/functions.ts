@@ -3,6 +3,7 @@ import { suggestFunction, suggestParameter } from '../inspect/names';
 import { findValueOrigin } from '../inspect/variables';
 import type { HelpRule } from '../types';
 
+const ARGUMENT_REFERENCE = /argument #\d+ \((\$\w+)\)/g;
 const IN_PLACE_FUNCTIONS = [
   'sort',
   'rsort',
@@ -70,6 +71,12 @@ export const FUNCTION_RULES: HelpRule[] = [
     lessonId: 'clear-signatures',
   },
   {
+    message: /: (?<name>\S+)\(\): Return value must be of type Generator, \S+ returned/,
+    title: 'A yield is missing',
+    text: '`{name}()` promises a `Generator`. A function becomes one by handing out its values with `yield`.',
+    lessonId: 'generators',
+  },
+  {
     message: /: (?<name>\S+)\(\): Return value must be of type (?<expected>\S+), none returned/,
     title: 'A return is missing',
     text: '`{name}()` promises to give back `{expected}`, but reached its end without `return`. Every path through it needs one.',
@@ -120,9 +127,15 @@ export const FUNCTION_RULES: HelpRule[] = [
     lessonId: 'scope-and-references',
   },
   {
-    message: /(?:Value|Object) of type (?<type>\S+) is not callable/,
+    message: /Value of type (?<type>int|float) is not callable/,
     title: 'This value is not a function',
     text: 'Round brackets after a value call it, but this one is `{type}`. To multiply, write `*` before the bracket.',
+    lessonId: 'functions-as-values',
+  },
+  {
+    message: /Value of type (?<type>\S+) is not callable/,
+    title: 'This value is not a function',
+    text: 'Round brackets after a value call it, but this one is `{type}`. Check where it comes from with `var_dump()`.',
     lessonId: 'functions-as-values',
   },
   {
@@ -132,7 +145,17 @@ export const FUNCTION_RULES: HelpRule[] = [
     lessonId: 'clear-signatures',
   },
   {
+    message:
+      /ValueError: (?<name>\S+)\(\): Argument #\d+ \((?<first>\S+)\) and argument #\d+ \((?<second>\S+)\) must have the same number/,
+    title: '{name}() needs two arrays of the same length',
+    text: '`{first}` and `{second}` have different numbers of items. Compare them with `count()` before the call.',
+    lessonId: 'array-toolbox',
+  },
+  {
     message: /ValueError: (?<name>\S+)\(\): Argument #\d+ \((?<parameter>\S+)\) (?<requirement>.+)/,
+    inspect: ({ values }) => ({
+      values: { requirement: values.requirement?.replace(ARGUMENT_REFERENCE, 'its $1') },
+    }),
     title: '{name}() cannot work with this value',
     text: 'Its `{parameter}` {requirement}. Check the value before the call.',
     lessonId: 'checking-input',

@@ -1,7 +1,7 @@
 import { getLineTokens, hasText } from '../source';
 import type { HelpRule, HelpTemplate } from '../types';
 
-const UNCAUGHT = /^Uncaught (?<name>[^\s:]+)/;
+export const UNCAUGHT = /^Uncaught (?<name>[^\s:]+)/;
 const UNCAUGHT_EXCEPTION: HelpTemplate = {
   title: 'Nothing caught this {name}',
   text: 'An exception stops the script unless the code runs inside `try` with a matching `catch ({name} $error)`. Catch it, or fix what its message describes.',

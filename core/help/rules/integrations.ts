@@ -1,8 +1,15 @@
+import { findMissingSlash } from '../inspect/includes';
 import { findValueOrigin } from '../inspect/variables';
 import type { HelpRule } from '../types';
 
 /** Files, HTTP, CSV, JSON, XML and dates. */
 export const INTEGRATION_RULES: HelpRule[] = [
+  {
+    message: /\(https?:\S*\s[^]*\): Failed to open stream: HTTP request failed! HTTP\/\S+ 400/,
+    title: 'An address cannot hold a space',
+    text: 'Encode the values that go into it: `http_build_query()` for the part after `?`, and `rawurlencode()` for a piece of the path.',
+    lessonId: 'calling-an-api',
+  },
   {
     message: /HTTP request failed! HTTP\/\S+ (?<status>\d+)/,
     title: 'The API answered with status {status}',
@@ -14,6 +21,13 @@ export const INTEGRATION_RULES: HelpRule[] = [
     title: 'The API did not answer',
     text: 'The request failed or took longer than its timeout. Check the result for `false`, and try again after a pause.',
     lessonId: 'unreliable-apis',
+  },
+  {
+    message: /^\w+\((?<path>.*)\): Failed to open stream: No such file/,
+    inspect: findMissingSlash,
+    title: 'A slash is missing after __DIR__',
+    text: "`__DIR__` does not end with a slash, so PHP looked for `{path}`. Write `__DIR__ . '/{name}'`.",
+    lessonId: 'layouts',
   },
   {
     message: /^(?:include|require)(?:_once)?\((?<path>.*)\): Failed to open stream/,

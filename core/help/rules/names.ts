@@ -1,3 +1,4 @@
+import { findRepeatedInclude } from '../inspect/includes';
 import {
   findClassOfSameName,
   findMethodOfSameName,
@@ -6,90 +7,14 @@ import {
   suggestConstant,
   suggestFunction,
 } from '../inspect/names';
-import {
-  findNearVariable,
-  findScopeProblem,
-  findVariableHoldingFunction,
-  findVariableOfSameName,
-} from '../inspect/variables';
+import { findVariableHoldingFunction, findVariableOfSameName } from '../inspect/variables';
 import type { HelpRule } from '../types';
 
-const UNDEFINED_VARIABLE = /^Undefined (?:global )?variable \$(?<name>.+)/;
 const UNDEFINED_CONSTANT = /Undefined constant "(?:\S+\\)?(?<name>.+)"/;
 const UNDEFINED_FUNCTION = /Call to undefined function (?:\S+\\)?(?<name>.+)\(\)/;
 
-/** Variables, constants, functions and classes that PHP cannot find, or finds twice. */
+/** Constants, functions and classes that PHP cannot find, or finds twice. */
 export const NAME_RULES: HelpRule[] = [
-  {
-    message:
-      /^Undefined variable \$(?<name>\w+)(?<symbol>[\u00a0-\u00bf×÷\u2000-\u2bff\u3000-\u303f\uff01-\uff0f])/,
-    title: 'The variable runs into the text after it',
-    text: 'PHP reads `{symbol}` as part of the name. Mark where the name ends with braces: `{${name}}{symbol}`.',
-    lessonId: 'strings',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    code: /->\$(?<property>\w+)/,
-    inspect: ({ values }) => (values.property === values.name ? {} : null),
-    title: 'No dollar sign after the arrow',
-    text: 'Write `->{name}`. With the `$`, PHP looks for a variable called `${name}`.',
-    lessonId: 'own-classes',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'property'),
-    title: 'A property needs $this->',
-    text: 'Inside a method, `${name}` is a new local variable. Write `$this->{name}` for the property.',
-    lessonId: 'own-classes',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'closure'),
-    title: 'This function cannot see ${name}',
-    text: 'Add `use (${name})` after its parameters, or write it as an arrow function with `fn`.',
-    lessonId: 'functions-as-values',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'global'),
-    title: 'This function cannot see ${name}',
-    text: 'The `${name}` on line {assignmentLine} is outside it, and a function has its own scope. Pass the value in as a parameter.',
-    lessonId: 'scope-and-references',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'assignedLater'),
-    title: '${name} has no value yet',
-    text: 'PHP runs from top to bottom, and this variable is only set on line {assignmentLine}. Set it before you use it.',
-    lessonId: 'variables',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'skipped'),
-    title: '${name} has no value here',
-    text: 'Line {assignmentLine} sets this variable, but that line did not run, or the value was unset since. Give it a starting value before the `if` or the loop.',
-    lessonId: 'making-decisions',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: findNearVariable,
-    title: 'There is no variable called ${name}',
-    text: 'A name must be spelt the same way each time, capital letters included.',
-    lessonId: 'variables',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    inspect: context => findScopeProblem(context, 'local'),
-    title: '${name} only exists inside its function',
-    text: 'The variable on line {assignmentLine} is gone when the function ends. Hand it back with `return`, and store the result of the call.',
-    lessonId: 'scope-and-references',
-  },
-  {
-    message: UNDEFINED_VARIABLE,
-    title: '${name} has no value yet',
-    text: 'Give the variable a starting value before this line, as in `${name} = 0;`, or check its spelling.',
-    lessonId: 'variables',
-  },
   {
     message: UNDEFINED_CONSTANT,
     code: /\[(?<key>[a-z]\w*)\]/,
@@ -167,9 +92,28 @@ export const NAME_RULES: HelpRule[] = [
     lessonId: 'own-classes',
   },
   {
-    message: /^Cannot (?:redeclare|declare) (?:[a-z]+ )?(?<name>[^\s,]+)/,
+    message: /^Cannot redeclare/,
+    inspect: findRepeatedInclude,
+    title: 'This file is loaded twice',
+    text: 'A function or class can be declared only once. Load the file with `require_once`.',
+    lessonId: 'layouts',
+  },
+  {
+    message: /^Cannot redeclare (?<owner>\S+)::(?<name>\$\w+)/,
+    title: '{owner} declares {name} twice',
+    text: 'Keep one declaration. A constructor parameter that starts with `public` or `private` declares the property too.',
+    lessonId: 'own-classes',
+  },
+  {
+    message: /^Cannot rede(?:clare|fine class constant) (?<owner>\S+)::(?<name>\S+)/,
+    title: '{owner} declares {name} twice',
+    text: 'Each method, constant and case needs a name of its own. Rename or remove one.',
+    lessonId: 'own-classes',
+  },
+  {
+    message: /^Cannot (?:redeclare|declare(?=.* already in use)) (?:[a-z]+ )?(?<name>[^\s,]+)/,
     title: 'The name {name} is already taken',
-    text: 'A name can be declared only once, and built-in names count too. Rename or remove one. If a file is loaded twice, use `require_once`.',
+    text: 'A name can be declared only once, and built-in names count too. Rename or remove one.',
     lessonId: 'own-functions',
   },
   {

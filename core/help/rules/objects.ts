@@ -1,8 +1,7 @@
-import { findMisspeltConstructor } from '../inspect/calls';
+import { findOwnerDeclaration } from '../inspect/classes';
 import { findMethodOfSameName, suggestMethod, suggestProperty } from '../inspect/names';
 import type { HelpRule } from '../types';
 
-const UNINITIALIZED = /property (?<owner>\S+)::(?<name>\S+) must not be accessed before init/;
 const UNDEFINED_PROPERTY = /^Undefined property: (?<owner>\S+)::\$(?<name>.+)/;
 
 /** Mistakes in using an object. */
@@ -31,6 +30,13 @@ export const OBJECT_RULES: HelpRule[] = [
     title: 'A date needs a format',
     text: "Turn a `{owner}` into text with `$date->format('Y-m-d')`.",
     lessonId: 'using-objects',
+  },
+  {
+    message: /Object of class (?<owner>\S+) could not be converted to (?<type>\w+)/,
+    inspect: context => findOwnerDeclaration(context, 'enum'),
+    title: 'An enum case is not a plain value',
+    text: 'A case of `{owner}` is an object. Read its `->name`, or its `->value` if the cases have values.',
+    lessonId: 'static-and-enums',
   },
   {
     message: /Object of class (?<owner>\S+) could not be converted to (?<type>\w+)/,
@@ -64,19 +70,6 @@ export const OBJECT_RULES: HelpRule[] = [
       /(?:Cannot access|Call to) (?<visibility>private|protected) (?:\w+ )?(?<owner>\S+)::(?<name>\S+)/,
     title: '{name} is {visibility}',
     text: 'Code outside the class `{owner}` cannot reach it. Go through a public method, or make it `public`.',
-    lessonId: 'own-classes',
-  },
-  {
-    message: UNINITIALIZED,
-    inspect: findMisspeltConstructor,
-    title: 'The constructor is called __construct',
-    text: 'PHP never ran `{method}()`, so `{name}` has no value. Write `__construct`, with two underscores.',
-    lessonId: 'own-classes',
-  },
-  {
-    message: UNINITIALIZED,
-    title: 'The property {name} has no value yet',
-    text: 'A typed property must be set before it is read. Set it in the constructor of `{owner}`, or give it a default.',
     lessonId: 'own-classes',
   },
   {

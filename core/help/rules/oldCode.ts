@@ -57,7 +57,7 @@ export const OLD_CODE_RULES: HelpRule[] = [
   },
   {
     message: /unexpected token "\{"|offset access syntax with curly braces/,
-    code: /(?<variable>\$\w+)\{/,
+    code: /(?<variable>\$\w+(?:->\w+)*)\{/,
     title: 'Curly braces no longer pick an item',
     text: 'PHP 8 removed this form. Use square brackets: `{variable}[0]`.',
     lessonId: 'upgrading',

@@ -1,3 +1,4 @@
+import { findConditionMatch } from '../inspect/branches';
 import type { HelpRule } from '../types';
 
 const FLOAT_TRUNCATION = /^Implicit conversion from float(?:-string)? (?<value>\S+) to int/;
@@ -24,7 +25,7 @@ export const VALUE_RULES: HelpRule[] = [
     lessonId: 'converting-types',
   },
   {
-    message: /DivisionByZeroError/,
+    message: /^Uncaught DivisionByZeroError/,
     title: 'You cannot divide by zero',
     text: 'The number that you divide by is 0 here. Check for that with an `if` first.',
     lessonId: 'arithmetic',
@@ -33,13 +34,13 @@ export const VALUE_RULES: HelpRule[] = [
     message: FLOAT_TRUNCATION,
     code: /%/,
     title: 'A whole number is needed here',
-    text: 'PHP dropped the decimals of `{value}`. Convert it yourself with `(int) round($number)`, or use `fmod()` in place of `%`.',
-    lessonId: 'rounding-and-money',
+    text: '`%` works on whole numbers, so PHP dropped the decimals of `{value}`. If it came from `/`, divide with `intdiv()`. Otherwise convert it with `(int) round($number)`, or keep the decimals with `fmod()`.',
+    lessonId: 'arithmetic',
   },
   {
     message: FLOAT_TRUNCATION,
-    title: 'A whole number is needed here',
-    text: 'PHP dropped the decimals of `{value}`. If a parameter or a result should keep them, declare it as `float`. For an index, use `intdiv()` or `(int)`.',
+    title: 'This number lost its decimals',
+    text: '`{value}` was used as an `int`, so PHP dropped the decimals. If a parameter or a result should keep them, declare it as `float`. For an index, use `intdiv()` or `(int)`.',
     lessonId: 'converting-types',
   },
   {
@@ -47,6 +48,32 @@ export const VALUE_RULES: HelpRule[] = [
     title: 'The text has no character at position {index}',
     text: 'Positions start at 0, so the last is `strlen($text) - 1`. In a loop, compare with `<` and not `<=`.',
     lessonId: 'for-loops',
+  },
+  {
+    message: /^(?<name>ctype_\w+)\(\): Argument of type (?<type>int|float) will be/,
+    title: '{name}() checks text, not numbers',
+    text: 'It was given `{type}`, so its answer cannot be trusted. Check the text first, and convert it with `({type})` afterwards.',
+    lessonId: 'checking-input',
+  },
+  {
+    message: /^(?<name>ctype_\w+)\(\): Argument of type (?<type>\S+) will be/,
+    title: '{name}() only checks text',
+    text: 'It was given `{type}`. If the value may be missing, check it with `is_string()` first.',
+    lessonId: 'checking-input',
+  },
+  {
+    message: /UnhandledMatchError: Unhandled match case true/,
+    inspect: findConditionMatch,
+    title: 'No condition in the match was true',
+    text: 'Look for a value that the conditions leave out, or add a `default` arm. A condition must give exactly `true`, so `1` does not count.',
+    lessonId: 'match',
+  },
+  {
+    message: /UnhandledMatchError: Unhandled match case (?!true|false)(?<value>.+)/,
+    code: /^\$\w+ ?(?:[<>]|[=!]=).*=>/,
+    title: 'Conditions need match (true)',
+    text: 'A condition gives `true` or `false`, which never equals `{value}`. Start with `match (true)` to pick the first one that holds.',
+    lessonId: 'match',
   },
   {
     message: /UnhandledMatchError: Unhandled match case (?<value>.+)/,

@@ -1,4 +1,4 @@
-import { findOutputStart } from '../inspect/calls';
+import { findOutputAbove, findOutputStart } from '../inspect/calls';
 import { findSuperglobalKey } from '../inspect/names';
 import type { HelpRule } from '../types';
 
@@ -8,9 +8,16 @@ const UNDEFINED_KEY = /^Undefined array key "(?<name>.*)"/;
 export const WEB_RULES: HelpRule[] = [
   {
     message: HEADERS_SENT,
-    inspect: findOutputStart,
+    inspect: findOutputAbove,
     title: 'Output started before the headers',
     text: 'Line {line} prints something, and headers, cookies and sessions must go out first. Move line {reportedLine} above it. Even an empty line before `<?php` counts as output.',
+    lessonId: 'request-and-response',
+  },
+  {
+    message: HEADERS_SENT,
+    inspect: findOutputStart,
+    title: 'Output started before the headers',
+    text: 'Line {line} prints something, and headers, cookies and sessions must go out first. Change the order, so that they are all set before anything is printed.',
     lessonId: 'request-and-response',
   },
   {
@@ -48,6 +55,24 @@ export const WEB_RULES: HelpRule[] = [
     title: 'A web page has no {name}',
     text: 'It exists only in command-line scripts. A page reads its input from `$_GET` and `$_POST`.',
     lessonId: 'query-strings',
+  },
+  {
+    message: /: (?<name>\w+)\(\): Argument #1 \S+ must be of type \??string, array given/,
+    code: /(?<callee>\w+)\( ?(?<origin>\$_(?:GET|POST|REQUEST|COOKIE))\[/,
+    inspect: ({ values }) => (values.callee === values.name ? {} : null),
+    title: 'This value is an array, not text',
+    text: 'A field whose name ends in `[]` reaches `{origin}` as an array, and any visitor can send one. Check the value with `is_string()` first.',
+    lessonId: 'query-strings',
+  },
+  {
+    message: UNDEFINED_KEY,
+    inspect: context =>
+      context.source.code.includes('application/json')
+        ? findSuperglobalKey(context, '$_POST')
+        : null,
+    title: 'No form field called "{name}" was sent',
+    text: "`$_POST` holds only form fields. If the request has a JSON body, read it with `file_get_contents('php://input')` and decode it. For a field that may be missing, add a default with `??`.",
+    lessonId: 'building-an-api',
   },
   {
     message: UNDEFINED_KEY,

@@ -1,4 +1,5 @@
 import { PARSE_ERROR } from '../diagnostics';
+import { findCaseList } from '../inspect/branches';
 import { findConstantOfSameName } from '../inspect/names';
 import { findMissingCaseColon } from '../inspect/punctuation';
 import type { HelpRule } from '../types';
@@ -11,6 +12,20 @@ export const WRONG_SYMBOL_RULES: HelpRule[] = [
     title: 'This is not a PHP comment',
     text: 'Start a comment with `//`, or put it between `/*` and `*/`.',
     lessonId: 'comments-and-errors',
+  },
+  {
+    message: /unexpected token ","/,
+    inspect: context => findCaseList(context, 'switch'),
+    title: 'A case takes one value',
+    text: 'Stack one label for each value, as in `case "a": case "b":`. They share the code that follows.',
+    lessonId: 'switch',
+  },
+  {
+    message: /unexpected token ","/,
+    inspect: context => findCaseList(context, 'enum'),
+    title: 'Each case of an enum stands alone',
+    text: 'Start each one with `case` and end it with `;`, as in `case Small; case Large;`.',
+    lessonId: 'static-and-enums',
   },
   {
     message: PARSE_ERROR,
