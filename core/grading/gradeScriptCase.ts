@@ -2,6 +2,8 @@ import type { CodeQuestion, TestCase } from '../course/types';
 import type { PhpRunner, RunResult, ScriptOptions } from '../runner/types';
 import { buildCaseOptions } from './caseOptions';
 import { compareOutput, describeDifference, normalizeOutput } from './compareOutput';
+import { describeMissingReturn } from './missingReturn';
+import { describeOverwrittenPreset } from './overwrittenPreset';
 import { findRunFailure } from './runFailure';
 import type { CaseResult } from './types';
 
@@ -36,6 +38,18 @@ async function runCalls(
   return { result: { ...result, stdout: result.stdout.slice(0, separatorIndex) + output }, output };
 }
 
+/** Describes a known cause of wrong output for which PHP gives no diagnostic, if `code` has one. */
+function describeSilentMistake(
+  question: CodeQuestion,
+  testCase: TestCase,
+  code: string,
+): string | null {
+  return (
+    describeOverwrittenPreset(code, question.answer, testCase.setupCode) ??
+    describeMissingReturn(code, testCase)
+  );
+}
+
 export async function gradeScriptCase(
   runner: PhpRunner,
   question: CodeQuestion,
@@ -50,7 +64,8 @@ export async function gradeScriptCase(
   const outputFailure =
     output === null
       ? 'Your script ended before the test could call your code.'
-      : difference && describeDifference(difference);
+      : difference &&
+        (describeSilentMistake(question, testCase, code) ?? describeDifference(difference));
   const failure = findRunFailure(result, question.noWarnings) ?? outputFailure;
   return {
     testCase,

@@ -1,5 +1,13 @@
 export function buildQuestion(overrides = {}) {
-  return { id: 'task', type: 'code', required: [], forbidden: [], noWarnings: false, ...overrides };
+  return {
+    id: 'task',
+    type: 'code',
+    answer: '',
+    required: [],
+    forbidden: [],
+    noWarnings: false,
+    ...overrides,
+  };
 }
 
 export function buildCase(overrides = {}) {
