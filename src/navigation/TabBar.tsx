@@ -17,7 +17,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (isKeyboardOpen) return null;
   return (
     <View
-      className="items-center border-t border-hairline bg-panel"
+      className="items-center border-t border-divider bg-panel"
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="w-full max-w-content flex-row">

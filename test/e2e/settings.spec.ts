@@ -64,7 +64,7 @@ test('deleting the data cancels the reminder', async ({ page }) => {
 });
 
 test('the font size changes its preview, down to the minimum', async ({ page }) => {
-  for (let step = 0; step < 4; step += 1) await getButton(page, 'Smaller font').click();
+  for (let step = 0; step < 3; step += 1) await getButton(page, 'Smaller font').click();
   await expect(getText(page, "'Ana'")).toHaveCSS('font-size', '10px');
   await expect(getButton(page, 'Smaller font')).toBeDisabled();
 });

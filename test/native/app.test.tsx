@@ -81,3 +81,7 @@ test('Settings opens from My Journey', async () => {
   await press('Settings');
   expect(await screen.findByText('Delete my data')).toBeOnTheScreen();
 });
+
+test('a divider class sets a colour and no width', () => {
+  expect(css.match(/\.border-divider \{[^}]*\}/g).join()).not.toContain('width');
+});

@@ -52,7 +52,7 @@ export function AdBanner({ placement }: { placement: BannerPlacement }) {
   const openAdLink = useOpenAdLink();
   if (!banner) return null;
   return (
-    <View className="border-t border-hairline bg-panel">
+    <View className="border-t border-divider bg-panel">
       <Pressable
         role="button"
         aria-label={`Ad: ${banner.title}. ${banner.text} ${banner.actionLabel}`}

@@ -27,7 +27,7 @@ function FieldSection({ title, fields }: { title: string; fields: [string, strin
   if (fields.length === 0) return null;
   return (
     <Section title={title}>
-      <View className="gap-1.5 rounded-lg border border-hairline bg-card px-3 py-2.5">
+      <View className="gap-1.5 rounded-lg border border-divider bg-card px-3 py-2.5">
         {fields.map(([name, value], index) => (
           <Text key={index} selectable variant="codeSmall">
             <Text variant="codeSmall" color="info">

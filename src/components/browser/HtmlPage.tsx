@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { PageAction, PageEvent, PageRequest } from '../../../core/browser/messages';
 import { listStylesheets } from '../../../core/browser/responseBody';
 import type { RecordedExchange } from '../../../core/course/lessonBlocks';
 import type { Workspace } from '../../../core/runner/types';
 import { useDevice } from '../../services/device';
+import { subscribeToKeyboardDismissal } from '../../services/dismissKeyboard';
 import type { WebFrameHandle } from '../../services/webFrame';
 import { MAX_FONT_SCALE } from '../ui/Text';
 import { StatusStrip } from './StatusStrip';
@@ -55,13 +56,10 @@ export function HtmlPage({
     sendRequest(frameRef.current, { type: 'scrollToFragment', fragment: entry.fragment });
   }, [loadCount, entry]);
 
-  useEffect(() => {
-    // On iOS, a tap on a field that kept its focus would not bring the keyboard back.
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      sendRequest(frameRef.current, { type: 'blur' }),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () => subscribeToKeyboardDismissal(() => sendRequest(frameRef.current, { type: 'blur' })),
+    [],
+  );
 
   function handleMessage(text: string): void {
     const event = JSON.parse(text) as PageEvent;

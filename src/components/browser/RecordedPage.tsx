@@ -98,6 +98,11 @@ export function RecordedPage({ exchanges, workspace }: RecordedPageProps) {
         <RecordedResponse exchange={lastExchange} workspace={workspace} />
       </BrowserWindow>
       <View role="group" aria-label="Requests">
+        {exchanges.length > 1 && (
+          <Text variant="caption" color="muted" className="pt-2">
+            Shown above: the reply to the last request.
+          </Text>
+        )}
         {exchanges.map((exchange, index) => (
           <RequestRow
             key={index}

@@ -26,8 +26,7 @@ export function getStatusTone(status: number): Tone {
 
 function summarizeCookies({ cookies, response }: ListedExchange): string {
   if (cookies) return cookies.length > 0 ? formatCount(cookies.length, 'cookie') : '';
-  const headerCount = response.headers['set-cookie']?.length ?? 0;
-  return headerCount > 0 ? `sets ${formatCount(headerCount, 'cookie')}` : '';
+  return response.headers['set-cookie'] ? 'Set-Cookie' : '';
 }
 
 export function RequestRow({

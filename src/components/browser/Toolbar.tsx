@@ -58,7 +58,7 @@ function ReloadButton({ visit }: { visit: Visit }) {
   if (isSlow) {
     return (
       <View className="h-11 w-11 items-center justify-center">
-        <ActivityIndicator aria-label="Loading" size="small" color={colors.accent} />
+        <ActivityIndicator accessibilityLabel="Loading" size="small" color={colors.accent} />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-/** For code set as adjacent Text views: native text layout may not measure a trailing space. */
+/** No-break spaces never wrap, and native text layout measures them at the end of a text too. */
 export function preserveSpaces(code: string): string {
   return code.replaceAll(' ', '\u00a0');
 }

@@ -69,7 +69,7 @@ export function CaseCard({ testCase, result, isFeatured }: CaseProps & { isFeatu
   const isExpanded = expandedOverride ?? isFeatured;
   const { label, icon, color } = CASE_STATES[result?.status ?? 'pending'];
   return (
-    <Card border={result?.status === 'failed' && isExpanded ? 'error' : 'hairline'}>
+    <Card border={result?.status === 'failed' && isExpanded ? 'error' : 'divider'}>
       <Pressable
         role="button"
         aria-expanded={isExpanded}

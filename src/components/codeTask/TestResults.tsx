@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { explainRun } from '../../../core/help/explainRun';
 import { useRunnerStatus } from '../../services/runner/runnerContext';
 import { ErrorHelpCard } from '../editor/ErrorHelpCard';
 import { Markdown } from '../markdown/Markdown';
@@ -14,10 +13,8 @@ export function TestResults({
   task: CodeTask;
   onGoToLine: (line: number) => void;
 }) {
-  const { code, testCases, caseResults, grade, isGrading, runnerMessage } = task;
+  const { firstFailure, help, testCases, caseResults, grade, isGrading, runnerMessage } = task;
   const isPhpStarting = useRunnerStatus() === 'starting';
-  const firstFailure = caseResults.find(({ status }) => status === 'failed');
-  const failedRun = firstFailure?.result;
   const featuredCase = grade || isGrading ? firstFailure?.testCase : testCases[0];
   return (
     <>
@@ -25,10 +22,10 @@ export function TestResults({
         <Notice tone="info" message="Starting PHP. Your tests run next." />
       )}
       {runnerMessage ? <Notice tone="warning" message={runnerMessage} /> : null}
-      {failedRun && (
+      {firstFailure?.result && (
         <ErrorHelpCard
-          help={explainRun(code, failedRun)}
-          stderr={failedRun.stderr}
+          help={help}
+          stderr={firstFailure.result.stderr}
           onGoToLine={onGoToLine}
           onRepair={task.repairAndRunTests}
         />

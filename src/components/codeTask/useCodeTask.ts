@@ -4,13 +4,14 @@ import type { CodeQuestion, Item } from '../../../core/course/types';
 import { buildCaseOptions } from '../../../core/grading/caseOptions';
 import { gradeCode } from '../../../core/grading/gradeCode';
 import type { CaseResult, CodeGrade } from '../../../core/grading/types';
-import { explainRun } from '../../../core/help/explainRun';
+import { explainRun, type ErrorHelp } from '../../../core/help/explainRun';
 import { repairTypography } from '../../../core/help/typography';
 import { RunnerError } from '../../../core/runner/runnerError';
 import { useItemFlow } from '../../hooks/useItemFlow';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { course } from '../../services/course';
 import { usePhpRunner } from '../../services/runner/runnerContext';
+import { getDraftKey } from '../../state/draftKeys';
 import { useItemProgress } from '../../state/progressHooks';
 import { useWorkbench } from '../editor/useWorkbench';
 
@@ -20,6 +21,8 @@ interface Submission {
   caseResults: CaseResult[];
   isGrading: boolean;
   grade: CodeGrade | null;
+  firstFailure: CaseResult | null;
+  help: ErrorHelp | null;
   xpEarned: number;
   /** Why the tests could not finish. This does not count as an attempt. */
   runnerMessage: string | null;
@@ -30,6 +33,8 @@ const NO_SUBMISSION: Submission = {
   caseResults: [],
   isGrading: false,
   grade: null,
+  firstFailure: null,
+  help: null,
   xpEarned: 0,
   runnerMessage: null,
 };
@@ -43,7 +48,7 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
   const [firstCase] = testCases;
   const [scriptOptions] = useState(() => firstCase && buildCaseOptions(question, firstCase));
   const workbench = useWorkbench({
-    draftKey: `item:${item.id}`,
+    draftKey: getDraftKey('item', item.id),
     starterCode: question.starterCode,
     scriptOptions,
     // Only the first request is sent, which leaves the rest of the visit to the learner.
@@ -74,13 +79,18 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
           caseResults: [...current.caseResults, caseResult],
         })),
       );
-      const failedRun = grade.cases.find(({ status }) => status === 'failed')?.result;
-      workbench.markLine((failedRun && explainRun(code, failedRun)?.line) ?? null);
+      const firstFailure = grade.cases.find(({ status }) => status === 'failed') ?? null;
+      const help = firstFailure?.result
+        ? explainRun(code, firstFailure.result, firstFailure.testCase.setupCode)
+        : null;
+      workbench.markLine(help?.line ?? null);
       setSubmission({
         ...NO_SUBMISSION,
         code,
         caseResults: grade.cases,
         grade,
+        firstFailure,
+        help,
         xpEarned: submitAttempt(grade),
       });
     } catch (error) {

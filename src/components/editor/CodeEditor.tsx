@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDevice } from '../../services/device';
+import { subscribeToKeyboardDismissal } from '../../services/dismissKeyboard';
 import type { WebFrameHandle } from '../../services/webFrame';
 import { useLearnerStore } from '../../state/learnerStore';
 import type { EditorController } from './editorController';
@@ -17,12 +18,7 @@ export function CodeEditor({ editor }: { editor: EditorController }) {
 
   useEffect(() => editor.sendRequest({ type: 'setFontSize', fontSize }), [editor, fontSize]);
 
-  useEffect(() => {
-    // The system hides the keyboard without blurring the page. On iOS, a tap on a page that still
-    // has focus would not bring the keyboard back.
-    const subscription = Keyboard.addListener('keyboardDidHide', () => editor.blur());
-    return () => subscription.remove();
-  }, [editor]);
+  useEffect(() => subscribeToKeyboardDismissal(() => editor.blur()), [editor]);
 
   return (
     <View className="flex-1 bg-code-background">

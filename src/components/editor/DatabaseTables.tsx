@@ -17,7 +17,7 @@ function describeRowCount({ rows, rowCount }: DatabaseTable): string {
 /** Laid out by column, so that each column is as wide as its longest value. */
 function TableCard({ table }: { table: DatabaseTable }) {
   return (
-    <View className="overflow-hidden rounded-lg border border-hairline bg-card">
+    <View className="overflow-hidden rounded-lg border border-divider bg-card">
       <View className="flex-row items-center gap-2 px-3 py-2">
         <Icon name="table" size={16} color="accent" />
         <Text role="heading" variant="code" className="flex-1">
@@ -39,7 +39,7 @@ function TableCard({ table }: { table: DatabaseTable }) {
             {table.rows.map((row, rowIndex) => {
               const value = row[columnIndex] ?? null;
               return (
-                <View key={rowIndex} className="border-t border-hairline px-3 py-1.5">
+                <View key={rowIndex} className="border-t border-divider px-3 py-1.5">
                   <Text
                     variant="codeSmall"
                     color={value === null ? 'muted' : 'body'}

@@ -86,7 +86,11 @@ function FinishedOutput({
 }
 
 function StatusArea({ children }: { children: ReactNode }) {
-  return <ScrollView contentContainerClassName="px-4 pb-4 pt-1">{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="px-4 pb-4 pt-1">
+      {children}
+    </ScrollView>
+  );
 }
 
 function RunningStatus() {

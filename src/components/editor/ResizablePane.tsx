@@ -61,7 +61,7 @@ export function ResizablePane({
 
   return (
     <Animated.View aria-hidden={isHidden} style={[styles.pane, heightStyle]}>
-      <View className="flex-1 border-t border-hairline bg-panel">
+      <View className="flex-1 border-t border-divider bg-panel">
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <GestureDetector gesture={tapGesture}>

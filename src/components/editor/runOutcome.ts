@@ -18,8 +18,12 @@ export const IDLE_OUTCOME: RunOutcome = { status: 'idle' };
 
 let nextRunId = 0;
 
-export function createFinishedRun(code: string, result: RunResult): FinishedRun {
-  return { status: 'finished', id: nextRunId++, result, help: explainRun(code, result) };
+export function createFinishedRun(
+  code: string,
+  result: RunResult,
+  setupCode?: string,
+): FinishedRun {
+  return { status: 'finished', id: nextRunId++, result, help: explainRun(code, result, setupCode) };
 }
 
 export function formatRunTime({ exitOk, timedOut, outputCapped, ms }: RunResult): string {

@@ -13,7 +13,7 @@ export function useScriptRun() {
   async function start(code: string, options: ScriptOptions): Promise<void> {
     setIsRunning(true);
     try {
-      setOutcome(createFinishedRun(code, await runner.run(code, options)));
+      setOutcome(createFinishedRun(code, await runner.run(code, options), options.setupCode));
     } catch (error) {
       if (!(error instanceof RunnerError)) throw error;
       setOutcome({ status: 'interrupted', error });

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { isWebPage } from '../../../core/browser/isWebPage';
 import type { RequestStep } from '../../../core/course/types';
 import { normalizeCode } from '../../../core/editor/normalizeCode';
 import { repairTypography } from '../../../core/help/typography';
 import type { ScriptOptions } from '../../../core/runner/types';
+import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { usePhpRunner } from '../../services/runner/runnerContext';
 import { useVisit } from '../browser/useVisit';
 import { showToast } from '../ui/Toast';
@@ -58,8 +58,7 @@ export function useWorkbench({
   const outcome = visit.code === null ? script.outcome : visit.outcome;
 
   function selectTab(tab: PaneTab): void {
-    editor.blur();
-    Keyboard.dismiss();
+    dismissKeyboard();
     pane.showTab(tab);
   }
 

@@ -64,7 +64,6 @@ export function ResultView({ icon, isSuccess, title, message, statistics }: Resu
   const size = Math.max(ARTWORK_SIZE.min, Math.min(ARTWORK_SIZE.max, height - TEXT_HEIGHT));
   return (
     <View className="flex-1" onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      {' '}
       <ScreenScroll className="justify-center gap-4">
         {isSuccess ? (
           <Sunburst icon={icon} size={size} />

@@ -56,11 +56,11 @@ export function createMarkdownRules(variant: TextVariant, color: ColorName): Ren
         <View className="flex-1 gap-1.5">{children}</View>
       </View>
     ),
-    table: createContainerRule('overflow-hidden rounded-lg border border-hairline bg-card'),
+    table: createContainerRule('overflow-hidden rounded-lg border border-divider bg-card'),
     thead: createContainerRule('-mt-px bg-raised'),
     tbody: createContainerRule(''),
     tr: (node, cells, ancestors) => (
-      <View key={node.key} className="flex-row gap-2.5 border-t border-hairline px-3 py-2">
+      <View key={node.key} className="flex-row gap-2.5 border-t border-divider px-3 py-2">
         {cells.map((cell, columnIndex) => (
           <View
             key={columnIndex}

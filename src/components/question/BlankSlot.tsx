@@ -1,6 +1,7 @@
-import { PixelRatio, Pressable, TextInput } from 'react-native';
+import { PixelRatio, Pressable } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { fontFamilies, textStyles } from '../../theme/tokens';
+import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { VERBATIM_INPUT_PROPS } from '../ui/TextField';
 
@@ -44,7 +45,7 @@ export function BlankSlot({
       CHARACTER_WIDTH *
       PixelRatio.getFontScale();
     return (
-      <TextInput
+      <Input
         {...VERBATIM_INPUT_PROPS}
         aria-label={label}
         value={value}

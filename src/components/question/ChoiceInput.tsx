@@ -7,7 +7,7 @@ import { QuestionCode } from './QuestionCode';
 import type { AnswerInputProps } from './types';
 
 const OPTION_STATES = {
-  idle: { classes: 'border-hairline bg-card', icon: 'circle', color: 'muted' },
+  idle: { classes: 'border-divider bg-card', icon: 'circle', color: 'muted' },
   selected: { classes: 'border-info bg-info-tint', icon: 'radioButton', color: 'info' },
   correct: { classes: 'border-accent bg-accent-tint', icon: 'checkCircle', color: 'accent' },
   incorrect: { classes: 'border-error bg-error-tint', icon: 'xCircle', color: 'error' },

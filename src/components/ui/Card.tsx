@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-const borders = { hairline: 'border-hairline', accent: 'border-accent', error: 'border-error' };
+const borders = { divider: 'border-divider', accent: 'border-accent', error: 'border-error' };
 
 type CardProps = {
   border?: keyof typeof borders;
@@ -10,7 +10,7 @@ type CardProps = {
   children: ReactNode;
 } & ({ onPress: () => void; label: string } | { onPress?: never; label?: never });
 
-export function Card({ border = 'hairline', className = '', onPress, label, children }: CardProps) {
+export function Card({ border = 'divider', className = '', onPress, label, children }: CardProps) {
   const classes = `overflow-hidden rounded-xl border bg-card ${borders[border]} ${className}`;
   if (!onPress) return <View className={classes}>{children}</View>;
   return (

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 
-/** A captioned, bordered group with a hairline between its children. */
+/** A captioned, bordered group with a divider between its children. */
 export function ListGroup({ caption, children }: { caption?: string; children: ReactNode }) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
@@ -14,9 +14,9 @@ export function ListGroup({ caption, children }: { caption?: string; children: R
           {caption}
         </Text>
       ) : null}
-      <View className="overflow-hidden rounded-lg border border-hairline bg-card">
+      <View className="overflow-hidden rounded-lg border border-divider bg-card">
         {rows.map((row, index) => (
-          <View key={row.key} className={`border-hairline ${index > 0 ? 'border-t' : ''}`}>
+          <View key={row.key} className={`border-divider ${index > 0 ? 'border-t' : ''}`}>
             {row}
           </View>
         ))}

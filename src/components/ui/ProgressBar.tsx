@@ -25,7 +25,7 @@ export function ProgressBar({ percent, label, color = 'accent', height = 6 }: Pr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      className="overflow-hidden rounded-full bg-hairline"
+      className="overflow-hidden rounded-full bg-divider"
     >
       <Animated.View
         style={[{ height, borderRadius: height / 2, backgroundColor: colors[color] }, widthStyle]}

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { FormScrollView, type FormScrollHandle } from './FormScrollView';
 
 /** Centres a column at reading width on a tablet, with the 16-point gutters. */
 export const CONTENT_COLUMN = 'w-full max-w-content self-center px-4';
@@ -28,7 +29,7 @@ export function Screen({ footer, plainFooter = false, children }: ScreenProps) {
     >
       {children}
       <View
-        className={footer && !plainFooter ? 'border-t border-hairline bg-panel' : 'bg-page'}
+        className={footer && !plainFooter ? 'border-t border-divider bg-panel' : 'bg-page'}
         style={{ paddingBottom }}
       >
         {footer ? <View className={`${CONTENT_COLUMN} gap-2.5 py-3`}>{footer}</View> : null}
@@ -38,7 +39,7 @@ export function Screen({ footer, plainFooter = false, children }: ScreenProps) {
 }
 
 interface ScreenScrollProps {
-  ref?: Ref<ScrollView>;
+  ref?: Ref<FormScrollHandle>;
   /** Classes of the content column, such as `gap-3`. */
   className?: string;
   children: ReactNode;
@@ -46,14 +47,12 @@ interface ScreenScrollProps {
 
 export function ScreenScroll({ ref, className = 'gap-3', children }: ScreenScrollProps) {
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
-      tabIndex={0}
       className="flex-1"
-      contentContainerClassName={`${CONTENT_COLUMN} grow pb-6 pt-1 ${className}`}
-      keyboardShouldPersistTaps="handled"
+      contentClassName={`${CONTENT_COLUMN} pb-6 pt-1 ${className}`}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }

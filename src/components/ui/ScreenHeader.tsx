@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useBackOverride } from '../../hooks/useBackOverride';
 import { IconButton } from './IconButton';
 import { CONTENT_COLUMN } from './Screen';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ interface ScreenHeaderProps {
   title: string;
   /** A tab has no leading button and a larger title. */
   leading?: keyof typeof leadingButtons;
-  /** Replaces going back. */
+  /** Replaces going back, for Android's Back too. */
   onLeadingPress?: () => void;
   /** Spans a tablet's whole width, above the editor. */
   fullWidth?: boolean;
@@ -30,6 +31,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  useBackOverride(onLeadingPress);
   return (
     <View className={`min-h-14 flex-row items-center ${fullWidth ? 'px-4' : CONTENT_COLUMN}`}>
       {leading && (

@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_SPRING } from '../../animations/presets';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
     <Overlay label={title} onClose={onClose} className="justify-end overflow-hidden">
       <Animated.View style={[styles.container, slideStyle]}>
         <View
-          className="shrink rounded-t-sheet border border-b-0 border-hairline bg-panel"
+          className="shrink rounded-t-sheet border border-b-0 border-divider bg-panel"
           style={{ paddingBottom }}
         >
           <View className="mt-2 h-1 w-10 self-center rounded-full bg-control" />
@@ -39,13 +40,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             </Text>
             <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            contentContainerClassName="gap-3 px-4 pb-4 pt-1"
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentClassName="gap-3 px-4 pb-4 pt-1">{children}</FormScrollView>
           {footer ? <View className="gap-2.5 px-4 pb-4">{footer}</View> : null}
         </View>
       </Animated.View>

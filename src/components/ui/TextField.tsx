@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../theme/theme';
 import { fontFamilies } from '../../theme/tokens';
 import { Icon } from './Icon';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Input } from './Input';
+import { Text } from './Text';
 
 /** Stops the keyboard from rewriting code, addresses and other exact text. */
 export const VERBATIM_INPUT_PROPS = {
@@ -23,7 +23,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'className' | 'style'> {
 }
 
 export function TextField({ label, error, isCode = false, ...props }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
   useAnnouncement(error ?? null);
   const border = error ? 'border-error focus:border-error' : 'border-control focus:border-accent';
   return (
@@ -31,11 +30,8 @@ export function TextField({ label, error, isCode = false, ...props }: TextFieldP
       <Text variant="overline" color="muted">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={`rounded-lg border bg-card px-3.5 py-3 text-strong ${border} ${props.multiline ? 'min-h-24' : 'min-h-[52px]'}`}
         style={

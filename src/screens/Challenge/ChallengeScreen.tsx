@@ -15,6 +15,7 @@ import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { course } from '../../services/course';
+import { dismissKeyboard } from '../../services/dismissKeyboard';
 
 const SECTIONS = [
   { value: 'task', label: 'Task' },
@@ -41,7 +42,7 @@ function Challenge({ challenge, question }: { challenge: ChallengeItem; question
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('task');
 
   function selectSection(newSection: typeof section) {
-    workbench.editor.blur();
+    dismissKeyboard();
     setSection(newSection);
   }
 
@@ -89,7 +90,7 @@ function Challenge({ challenge, question }: { challenge: ChallengeItem; question
       </View>
       <View className="flex-1">
         {/* The other sections cover the editor, since a WebView that was hidden may stop responding. */}
-        <View className="flex-1" aria-hidden={section !== 'code'}>
+        <View className="flex-1" collapsable={false} aria-hidden={section !== 'code'}>
           <Workbench workbench={workbench} />
         </View>
         {section !== 'code' && (

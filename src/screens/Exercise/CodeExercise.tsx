@@ -10,6 +10,7 @@ import { Markdown } from '../../components/markdown/Markdown';
 import { VerdictHeading } from '../../components/question/VerdictPanel';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { PresetVariables, TaskPanel } from './TaskPanel';
 
 export function CodeExercise({
@@ -29,7 +30,7 @@ export function CodeExercise({
   function toggleTask() {
     setIsTaskFolded(isTaskExpanded);
     workbench.pane.setHeightFraction(0);
-    workbench.editor.blur();
+    dismissKeyboard();
   }
 
   function checkCode() {

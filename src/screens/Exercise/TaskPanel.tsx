@@ -14,7 +14,7 @@ interface TaskPanelProps {
 export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
   const { heading, details } = splitPrompt(prompt);
   return (
-    <View className="max-h-[36%] border-b border-hairline">
+    <View className="max-h-[36%] border-b border-divider">
       <Pressable
         role="button"
         aria-label={`Task: ${heading}`}

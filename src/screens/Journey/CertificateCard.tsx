@@ -22,7 +22,7 @@ export function CertificateCard({ remainingUnitCount }: { remainingUnitCount: nu
   return (
     <Card
       label={`Certificate: ${statusText}`}
-      border={isClaimable ? 'accent' : 'hairline'}
+      border={isClaimable ? 'accent' : 'divider'}
       onPress={() => navigation.navigate('Certificate')}
       className="flex-row items-center gap-3 p-3.5"
     >

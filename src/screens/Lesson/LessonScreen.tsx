@@ -1,5 +1,5 @@
 import { useDeferredValue, useRef } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { formatCount } from '../../../core/format';
 import { FadeIn } from '../../animations/FadeIn';
 import { getUnitIcon } from '../../components/course/courseIcons';
@@ -7,6 +7,7 @@ import { ItemHeader } from '../../components/course/ItemHeader';
 import { TopGlow } from '../../components/effects/TopGlow';
 import { LessonBlockView } from '../../components/lesson/LessonBlockView';
 import { Button } from '../../components/ui/Button';
+import type { FormScrollHandle } from '../../components/ui/FormScrollView';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -27,7 +28,7 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>) {
     .filter(item => item.kind === 'lesson').length;
   const { submitAttempt, openNextScreen } = useItemFlow(lesson);
   const isDone = useItemProgress(itemId)?.status === 'done';
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<FormScrollHandle>(null);
   const hasScrolledToTarget = useRef(targetBlockIndex === 0);
   const blockCount = useDeferredValue(lesson.blocks.length, targetBlockIndex + INITIAL_BLOCK_COUNT);
 

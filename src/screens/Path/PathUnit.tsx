@@ -75,7 +75,7 @@ export function PathUnit({
         <Connector from={lineColor} to={isDone ? 'mint' : 'control'} isVisible={!isLast} />
       </View>
       <Card
-        border={isCurrent ? 'accent' : 'hairline'}
+        border={isCurrent ? 'accent' : 'divider'}
         className="my-2 flex-1 flex-row items-center gap-2 px-3.5 py-3"
       >
         <View className="flex-1">

@@ -13,7 +13,7 @@ const BENEFITS = [
 
 function ProductSummary({ product }: { product: Product }) {
   return (
-    <View className="gap-1 border-b border-hairline p-4">
+    <View className="gap-1 border-b border-divider p-4">
       <View className="flex-row items-center gap-2">
         <Text variant="heading" className="flex-1">
           {product.title}
@@ -34,7 +34,7 @@ function ProductSkeleton() {
       accessible
       role="progressbar"
       aria-label="Loading the price"
-      className="gap-3 border-b border-hairline px-4 py-5"
+      className="gap-3 border-b border-divider px-4 py-5"
     >
       <View className="h-4 w-40 rounded-sm bg-raised" />
       <View className="h-7 w-20 rounded-sm bg-raised" />
@@ -45,7 +45,7 @@ function ProductSkeleton() {
 
 export function PlanCard({ product, isLoading }: { product?: Product; isLoading: boolean }) {
   return (
-    <Card border={product ? 'accent' : 'hairline'}>
+    <Card border={product ? 'accent' : 'divider'}>
       {isLoading && <ProductSkeleton />}
       {product && <ProductSummary product={product} />}
       <View className="gap-2.5 p-4">

@@ -16,6 +16,7 @@ import { ProgressSegments } from '../../components/ui/ProgressSegments';
 import { Screen } from '../../components/ui/Screen';
 import { course } from '../../services/course';
 import { useDevice } from '../../services/device';
+import { getDraftKey } from '../../state/draftKeys';
 import { clearDraft, getDraft, saveDraft } from '../../state/draftStore';
 
 /** One attempt. It is stored as a draft after each answer, so a closed app resumes it. */
@@ -28,7 +29,7 @@ export function QuizQuestions({
 }) {
   const { Pager } = useDevice();
   const bank = course.getQuestions(quiz.id);
-  const draftKey = `quiz:${quiz.id}`;
+  const draftKey = getDraftKey('quiz', quiz.id);
   const [attempt, setAttempt] = useState(
     () => restoreQuiz(bank, getDraft(draftKey)) ?? drawQuiz(bank, Math.random),
   );

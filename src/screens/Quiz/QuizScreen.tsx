@@ -33,7 +33,7 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>) {
         outcome={outcome}
         onRetake={() => setOutcome(null)}
         onContinue={() => showInterstitial(openNextScreen)}
-        onClose={() => showInterstitial(() => navigation.goBack())}
+        onClose={() => showInterstitial(() => navigation.pop())}
       />
     );
   }

@@ -39,7 +39,7 @@ function Suggestions({ onSelect }: { onSelect: (query: string) => void }) {
             key={suggestion}
             role="button"
             onPress={() => onSelect(suggestion)}
-            className="min-h-11 justify-center rounded-md border border-hairline bg-card px-3.5 active:bg-raised"
+            className="min-h-11 justify-center rounded-md border border-divider bg-card px-3.5 active:bg-raised"
           >
             <Text variant="code">{suggestion}</Text>
           </Pressable>
@@ -60,7 +60,9 @@ function SearchResults({ query }: { query: string }) {
   });
   useAnnouncement(results ? `${formatCount(results.length, 'lesson')} found` : null);
   if (!results)
-    return <ActivityIndicator aria-label="Searching" color={colors.accent} className="mt-8" />;
+    return (
+      <ActivityIndicator accessibilityLabel="Searching" color={colors.accent} className="mt-8" />
+    );
   if (results.length === 0)
     return (
       <EmptyState

@@ -90,7 +90,7 @@ export function LicencesScreen() {
         }
         renderItem={({ item: notice, index }) => (
           <View
-            className={`overflow-hidden border-x border-b border-hairline bg-card ${index === 0 ? 'rounded-t-lg border-t' : ''} ${index === notices.components.length - 1 ? 'rounded-b-lg' : ''}`}
+            className={`overflow-hidden border-x border-b border-divider bg-card ${index === 0 ? 'rounded-t-lg border-t' : ''} ${index === notices.components.length - 1 ? 'rounded-b-lg' : ''}`}
           >
             <ListRow
               label={notice.name}

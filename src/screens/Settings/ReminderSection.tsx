@@ -88,7 +88,8 @@ export function ReminderSection() {
       <ListGroup caption="Reminder">
         <ListRow icon="bell" label="Daily reminder">
           <Switch
-            aria-label="Daily reminder"
+            accessibilityLabel="Daily reminder"
+            className="self-center"
             value={pendingValue ?? isScheduled}
             onValueChange={toggleReminder}
             trackColor={{ false: colors.control, true: colors.primary }}

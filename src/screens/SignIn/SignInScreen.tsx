@@ -31,7 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         setSentCode(null);
       }}
       // After a sign-in from Welcome, the navigator has already replaced this screen with the tabs.
-      onSignedIn={() => navigation.isFocused() && navigation.goBack()}
+      onSignedIn={() => navigation.isFocused() && navigation.pop()}
     />
   );
 }

@@ -30,7 +30,8 @@ function toSearchText(text: string): string {
 
 function EmptyList({ isLoading, query }: { isLoading: boolean; query: string }) {
   const { colors } = useTheme();
-  if (isLoading) return <ActivityIndicator aria-label="Loading snippets" color={colors.accent} />;
+  if (isLoading)
+    return <ActivityIndicator accessibilityLabel="Loading snippets" color={colors.accent} />;
   if (query)
     return <EmptyState title="No snippet has that title" message="Try a shorter search." />;
   return (

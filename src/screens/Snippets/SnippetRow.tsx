@@ -26,7 +26,7 @@ export const SnippetRow = memo(function SnippetRow({
 }: SnippetRowProps) {
   const { title, code, updatedAt } = snippet;
   return (
-    <View className="mb-2 flex-row items-center overflow-hidden rounded-xl border border-hairline bg-card pr-1">
+    <View className="mb-2 flex-row items-center overflow-hidden rounded-xl border border-divider bg-card pr-1">
       <Pressable
         role="button"
         aria-label={`Open ${title}`}

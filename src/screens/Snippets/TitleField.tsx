@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect } from 'react';
 import { Controller, useForm, type Control } from 'react-hook-form';
 import * as v from 'valibot';
 import { snippetTitleSchema } from '../../../core/records';
@@ -6,11 +7,20 @@ import { TextField } from '../../components/ui/TextField';
 
 const titleFormSchema = v.object({ title: snippetTitleSchema });
 
+/** On Android, `autoFocus` fires before a Modal's window can take focus, and no keyboard opens. */
+const FOCUS_DELAY_MS = 300;
+
 export function useTitleForm(defaultTitle: string) {
-  return useForm({
+  const form = useForm({
     resolver: valibotResolver(titleFormSchema),
     defaultValues: { title: defaultTitle },
   });
+  const { setFocus } = form;
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('title'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
+  return form;
 }
 
 /** Has no `maxLength`, which would cut a pasted title without a word. */
@@ -29,7 +39,6 @@ export function TitleField({
         <TextField
           ref={field.ref}
           label="Title"
-          autoFocus
           selectTextOnFocus
           returnKeyType="done"
           submitBehavior="submit"

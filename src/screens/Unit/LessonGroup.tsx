@@ -19,7 +19,7 @@ function ItemRow({ item, isDone }: { item: Item; isDone: boolean }) {
       onPress={() => openItem(item.id)}
       className="px-3.5 active:bg-raised"
     >
-      <View className="min-h-12 flex-row items-center gap-2.5 border-t border-hairline py-2">
+      <View className="min-h-12 flex-row items-center gap-2.5 border-t border-divider py-2">
         <Icon name={getItemIcon(item)} />
         <Text variant="label" className="flex-1">
           {title}
@@ -52,7 +52,7 @@ export function LessonGroup({
   const doneCount = items.filter(item => isItemDone(progress, item.id)).length;
   const title = `${lesson.lessonNumber}. ${lesson.title}`;
   return (
-    <Card border={isCurrent ? 'accent' : 'hairline'}>
+    <Card border={isCurrent ? 'accent' : 'divider'}>
       <Pressable
         role="button"
         aria-label={`${title}, ${doneCount} of ${items.length} done`}

@@ -32,7 +32,9 @@ export function AnatomyDiagram({ diagram }: { diagram: DiagramOfType<'anatomy'> 
                     className="mx-px h-1.5 self-stretch rounded-b-xs border-x border-b"
                     style={{ borderColor: colors[tones[tone].color] }}
                   />
-                  <NumberMarker number={labelIndex + 1} tone={tone} />
+                  <Text variant="tiny" font="bold" color={tones[tone].color}>
+                    {labelIndex + 1}
+                  </Text>
                 </>
               ) : null}
             </View>

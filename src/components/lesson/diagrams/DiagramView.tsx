@@ -31,7 +31,7 @@ export function DiagramView({ diagram }: { diagram: Diagram }) {
   return (
     <Card>
       <View className="p-3.5">{renderDiagram(diagram)}</View>
-      <View className="border-t border-hairline px-3.5 py-2.5">
+      <View className="border-t border-divider px-3.5 py-2.5">
         <Text variant="caption" color="muted">
           {diagram.caption}
         </Text>

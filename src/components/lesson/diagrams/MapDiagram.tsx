@@ -5,14 +5,17 @@ import { Text } from '../../ui/Text';
 import { CodeChip } from './CodeChip';
 
 const CHIP_PADDING_IN_CHARACTERS = 3;
+const ROW_WIDTH_IN_CHARACTERS = 40;
 
-function getColumnStyle(texts: string[]) {
-  return { flex: Math.max(...texts.map(text => text.length)) + CHIP_PADDING_IN_CHARACTERS };
+function getColumnWidth(texts: string[]): number {
+  return Math.max(...texts.map(text => text.length)) + CHIP_PADDING_IN_CHARACTERS;
 }
 
 export function MapDiagram({ diagram: { title, entries } }: { diagram: DiagramOfType<'map'> }) {
-  const keyStyle = getColumnStyle(entries.map(entry => entry.key));
-  const valueStyle = getColumnStyle(entries.map(entry => entry.value));
+  const keyWidth = getColumnWidth(entries.map(entry => entry.key));
+  const valueWidth = getColumnWidth(entries.map(entry => entry.value));
+  // Sharing the spare width equally centres the pairs.
+  const margin = Math.max(0, ROW_WIDTH_IN_CHARACTERS - keyWidth - valueWidth) / 2;
   return (
     <View className="gap-2">
       {title ? (
@@ -22,7 +25,7 @@ export function MapDiagram({ diagram: { title, entries } }: { diagram: DiagramOf
       ) : null}
       {entries.map(({ key, value, highlight }, index) => (
         <View key={index} className="flex-row items-center gap-2">
-          <View className="flex-row justify-end" style={keyStyle}>
+          <View className="flex-row justify-end" style={{ flex: keyWidth + margin }}>
             <CodeChip text={key} tone={highlight ? 'accent' : 'info'} />
           </View>
           <Icon
@@ -31,7 +34,7 @@ export function MapDiagram({ diagram: { title, entries } }: { diagram: DiagramOf
             color={highlight ? 'accent' : 'muted'}
             weight={highlight ? 'fill' : 'regular'}
           />
-          <View className="flex-row" style={valueStyle}>
+          <View className="flex-row" style={{ flex: valueWidth + margin }}>
             <CodeChip text={value} tone={highlight ? 'accent' : 'neutral'} />
           </View>
         </View>
