@@ -1,19 +1,11 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildPack } from './course/buildPack';
 import { formatProblem } from './course/problems';
 import { COURSE_DIRECTORY } from './course/source/courseLayout';
+import { writeFileAtomically } from './writeFileAtomically';
 
 const PACK_FILE = path.resolve(__dirname, '../generated/course.json');
-
-/** Writes by rename, so that a running bundler never reads half a file. */
-function writeFileAtomically(file: string, content: string): void {
-  const temporaryFile = `${file}.${process.pid}.tmp`;
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(temporaryFile, content);
-  renameSync(temporaryFile, file);
-}
 
 const { values } = parseArgs({ options: { draft: { type: 'boolean', default: false } } });
 const { pack, problems } = buildPack(COURSE_DIRECTORY);
@@ -23,6 +15,7 @@ if (problems.length > 0 && !values.draft) {
   console.error('The course was not built. Fix the problems above, or skip them with --draft.');
   process.exitCode = 1;
 } else {
-  writeFileAtomically(PACK_FILE, JSON.stringify(pack));
-  console.log(`Built the course: ${pack.units.length} units, ${pack.items.length} items.`);
+  void writeFileAtomically(PACK_FILE, JSON.stringify(pack)).then(() =>
+    console.log(`Built the course: ${pack.units.length} units, ${pack.items.length} items.`),
+  );
 }

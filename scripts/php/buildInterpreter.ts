@@ -1,33 +1,33 @@
-import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { writeFileAtomically } from '../writeFileAtomically';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { buildWorkerSource, PHP_WASM_PATH } from './buildWorker';
 
-const CHUNK_BYTES = 1024 * 1024;
-const cacheDirectory = path.join(__dirname, '../../node_modules/.cache/trunkline');
+/** Each chunk is compressed alone, so that this many cores can decompress at once. */
+const CHUNK_COUNT = 4;
 
-/** Compressing takes seconds, so the result is cached under the hash of its input. */
-async function getCompressedWasm(): Promise<Buffer> {
-  const wasm = await readFile(PHP_WASM_PATH);
-  const hash = createHash('sha256').update(wasm).digest('hex');
-  const cachePath = path.join(cacheDirectory, `${hash}.wasm.gz`);
-  if (!existsSync(cachePath)) await writeFileAtomically(cachePath, gzipSync(wasm));
-  return readFile(cachePath);
+async function buildChunkScript(wasm: Buffer, chunkIndex: number): Promise<[string, string]> {
+  const chunkSize = Math.ceil(wasm.length / CHUNK_COUNT);
+  const chunk = wasm.subarray(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize);
+  const base64 = (await promisify(gzip)(chunk)).toString('base64');
+  const fileName = `wasm-${chunkIndex}.js`;
+  return [fileName, `phpInterpreter.wasmChunks["${fileName}"] = "${base64}";`];
 }
 
-/** The scripts, by file name, that webview/runner/browserPlatform.ts loads the worker and PHP from. */
+/** The scripts, by file name, that webview/runner/browserPlatform.ts loads the workers and PHP from. */
 export async function buildInterpreterScripts(): Promise<Record<string, string>> {
-  const [workerSource, wasm] = await Promise.all([buildWorkerSource(), getCompressedWasm()]);
-  const chunkScripts: Record<string, string> = {};
-  for (let offset = 0; offset < wasm.length; offset += CHUNK_BYTES) {
-    const fileName = `wasm-${offset / CHUNK_BYTES}.js`;
-    const base64 = wasm.toString('base64', offset, offset + CHUNK_BYTES);
-    chunkScripts[fileName] = `phpInterpreter.wasmChunks["${fileName}"] = "${base64}";`;
-  }
-  const interpreter = { workerSource, wasmChunkFiles: Object.keys(chunkScripts), wasmChunks: {} };
+  const wasm = await readFile(PHP_WASM_PATH);
+  const chunkScripts = Object.fromEntries(
+    await Promise.all(
+      Array.from({ length: CHUNK_COUNT }, (_, index) => buildChunkScript(wasm, index)),
+    ),
+  );
+  const interpreter = {
+    phpWorkerSource: await buildWorkerSource('worker/main.ts'),
+    decompressWorkerSource: await buildWorkerSource('decompressWorker.ts'),
+    wasmChunkFiles: Object.keys(chunkScripts),
+    wasmChunks: {},
+  };
   return {
     ...chunkScripts,
     'interpreter.js': `var phpInterpreter = ${JSON.stringify(interpreter)};`,

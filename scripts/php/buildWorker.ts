@@ -19,11 +19,11 @@ export const WORKER_BUILD_OPTIONS = {
   logOverride: { 'direct-eval': 'silent' },
 } satisfies BuildOptions;
 
-/** Bundles the PHP worker into one classic script, in memory, so concurrent builds share nothing. */
-export async function buildWorkerSource(): Promise<string> {
+/** Bundles a worker of webview/runner/ into one classic script, in memory. */
+export async function buildWorkerSource(entryFile: string): Promise<string> {
   const { outputFiles } = await build({
     ...WORKER_BUILD_OPTIONS,
-    entryPoints: [path.join(__dirname, '../../webview/runner/worker/main.ts')],
+    entryPoints: [path.join(__dirname, '../../webview/runner', entryFile)],
     // The worker receives the interpreter in a message, so the glue's own import of it is unused.
     loader: { '.php': 'text', '.wasm': 'empty' },
   });

@@ -16,7 +16,7 @@ export interface NodeRunner extends PhpRunner {
 
 async function createNodePlatform(): Promise<WorkerPlatform> {
   const [workerSource, module] = await Promise.all([
-    buildWorkerSource(),
+    buildWorkerSource('worker/main.ts'),
     readFile(PHP_WASM_PATH).then(bytes => WebAssembly.compile(bytes)),
   ]);
   return {

@@ -6,7 +6,8 @@ import type { WorkerCommand, WorkerEvent } from './workerProtocol';
  * object, and each script of `wasmChunkFiles` adds its part to `wasmChunks`.
  */
 declare const phpInterpreter: {
-  workerSource: string;
+  phpWorkerSource: string;
+  decompressWorkerSource: string;
   wasmChunkFiles: string[];
   wasmChunks: Record<string, string>;
 };
@@ -34,26 +35,36 @@ function loadWasmChunk(fileName: string): Promise<string> {
   });
 }
 
+function createScriptUrl(source: string): string {
+  return URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
+}
+
+function decompressInWorker(workerUrl: string, base64: Promise<string>): Promise<ArrayBuffer> {
+  const worker = new Worker(workerUrl);
+  return new Promise<ArrayBuffer>((resolve, reject) => {
+    worker.onmessage = (event: MessageEvent<ArrayBuffer>) => resolve(event.data);
+    worker.onerror = event => reject(new Error(event.message));
+    base64.then(text => worker.postMessage(text), reject);
+  }).finally(() => worker.terminate());
+}
+
 export function createBrowserPlatform(): WorkerPlatform {
-  const workerUrl = URL.createObjectURL(
-    new Blob([phpInterpreter.workerSource], { type: 'text/javascript' }),
-  );
-  const wasmChunks = phpInterpreter.wasmChunkFiles.map(loadWasmChunk);
+  const phpWorkerUrl = createScriptUrl(phpInterpreter.phpWorkerSource);
+  const decompressWorkerUrl = createScriptUrl(phpInterpreter.decompressWorkerSource);
+  const compressedChunks = phpInterpreter.wasmChunkFiles.map(loadWasmChunk);
 
   async function sendWasm(worker: Worker): Promise<void> {
-    for (const chunk of wasmChunks) {
-      const isLast = chunk === wasmChunks.at(-1);
-      worker.postMessage({
-        type: 'wasmChunk',
-        base64: await chunk,
-        isLast,
-      } satisfies WorkerCommand);
+    const chunks = compressedChunks.map(chunk => decompressInWorker(decompressWorkerUrl, chunk));
+    for (const chunk of chunks) {
+      const bytes = await chunk;
+      const isLast = chunk === chunks.at(-1);
+      worker.postMessage({ type: 'wasmChunk', bytes, isLast } satisfies WorkerCommand, [bytes]);
     }
   }
 
   return {
     spawnThread(handleEvent) {
-      const worker = new Worker(workerUrl);
+      const worker = new Worker(phpWorkerUrl);
       worker.onmessage = (event: MessageEvent<WorkerEvent>) => handleEvent(event.data);
       worker.onerror = event => handleEvent({ type: 'failed', message: event.message });
       sendWasm(worker).catch((error: unknown) =>

@@ -1,7 +1,6 @@
 import type { PhpRunner } from '../../core/runner/types';
 import { validateRequest, validateScript } from '../../core/runner/validateJob';
 import { type JobOutcome, startPhpWorker, type WorkerPlatform } from './phpWorker';
-import { sendRequest } from './sendRequest';
 import type { WorkerJob } from './workerProtocol';
 
 /** Ending a thread frees whatever the garbage collector has left of its instances. */
@@ -58,6 +57,8 @@ export function createSandbox(platform: WorkerPlatform): Sandbox {
     },
     async request(code, request, options = {}) {
       validateRequest(code, request);
+      // Imported on demand: the cookie jar's list of domains would delay every start of PHP.
+      const { sendRequest } = await import('./sendRequest');
       return sendRequest(enqueueJob, code, request, options);
     },
     close() {

@@ -24,10 +24,10 @@ export interface RequestJob {
 
 export type WorkerJob = ScriptJob | RequestJob;
 
-/** A part of the gzipped interpreter. */
+/** A part of the interpreter's binary. */
 export interface WasmChunk {
   type: 'wasmChunk';
-  base64: string;
+  bytes: ArrayBuffer;
   isLast: boolean;
 }
 

@@ -1,4 +1,6 @@
 const RESERVED_BYTES = 256 * 1024 * 1024;
+/** The first allocation starts an incremental collection, and each later one advances it. */
+const STEP_COUNT = 6;
 
 const isChromium = 'navigator' in globalThis && navigator.userAgent.includes('Chrome/');
 
@@ -9,7 +11,7 @@ const isChromium = 'navigator' in globalThis && navigator.userAgent.includes('Ch
 export function requestGarbageCollection(): void {
   if (!isChromium) return;
   try {
-    new ArrayBuffer(RESERVED_BYTES);
+    for (let step = 0; step < STEP_COUNT; step++) new ArrayBuffer(RESERVED_BYTES);
   } catch {
     // When it is short of address space, V8 collects garbage before it refuses.
   }

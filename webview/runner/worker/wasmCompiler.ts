@@ -1,4 +1,3 @@
-import { toUint8Array } from 'js-base64';
 import type { WasmChunk } from '../workerProtocol';
 
 export interface WasmCompiler {
@@ -7,13 +6,13 @@ export interface WasmCompiler {
   module: Promise<WebAssembly.Module>;
 }
 
-/** Decompresses and compiles each chunk while the page is still loading the next ones. */
+/** Compiles each chunk while the next ones are still being decompressed. */
 export function createWasmCompiler(): WasmCompiler {
-  const { readable, writable } = new DecompressionStream('gzip');
+  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
   const writer = writable.getWriter();
   return {
-    addChunk({ base64, isLast }) {
-      void writer.write(toUint8Array(base64));
+    addChunk({ bytes, isLast }) {
+      void writer.write(new Uint8Array(bytes));
       if (isLast) void writer.close();
     },
     module: WebAssembly.compileStreaming(
