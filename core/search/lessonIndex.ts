@@ -1,6 +1,7 @@
-import MiniSearch, { type SearchOptions, type SearchResult as Hit } from 'minisearch';
+import MiniSearch, { type Options, type SearchOptions, type SearchResult as Hit } from 'minisearch';
+import type { Course } from '../course/courseIndex';
 import type { LessonItem } from '../course/types';
-import { extractLessonText, type LessonLine, type LessonText } from './lessonLines';
+import { extractLessonText, type LessonLine } from './lessonLines';
 import {
   containsPhrase,
   findBestLine,
@@ -21,8 +22,6 @@ export interface SearchResult extends MatchRange {
 }
 
 export interface LessonIndex {
-  /** Add lessons in study order, which ranking relies on. */
-  addLesson(lesson: LessonItem): void;
   search(query: string): SearchResult[];
 }
 
@@ -43,6 +42,12 @@ const SEARCH_TIERS: SearchOptions[] = [
   { combineWith: 'OR', fuzzy: getMaxEditDistance },
 ];
 
+interface LessonEntry {
+  lesson: LessonItem;
+  /** Only lessons that a search finds need their lines indexed. */
+  getLines: () => IndexedLine[];
+}
+
 type LessonDocument = { id: number } & Record<keyof typeof FIELD_BOOSTS, string>;
 
 function getMaxEditDistance(term: string): number {
@@ -60,7 +65,8 @@ function listQueryTerms(query: string): string[] {
   return topicTerms.length > 0 ? topicTerms : terms;
 }
 
-function buildDocument(id: number, lesson: LessonItem, text: LessonText): LessonDocument {
+function buildDocument(lesson: LessonItem, id: number): LessonDocument {
+  const text = extractLessonText(lesson);
   const recapIndex = lesson.blocks.findIndex(
     block => block.type === 'callout' && block.kind === 'recap',
   );
@@ -88,19 +94,37 @@ function findFirstUseId(hits: Hit[], queryTerms: string[]): number {
   return Math.min(...hits.filter(usesTerms).map(hit => Number(hit.id)));
 }
 
-export function createLessonIndex(): LessonIndex {
-  const entries: { lesson: LessonItem; lines: IndexedLine[] }[] = [];
-  const miniSearch = new MiniSearch<LessonDocument>({
-    fields: Object.keys(FIELD_BOOSTS),
-    tokenize: listTerms,
-    processTerm: expandTerm,
-    searchOptions: {
-      boost: FIELD_BOOSTS,
-      tokenize: listQueryTerms,
-      processTerm: term => term,
-      prefix: isPrefixTerm,
-    },
-  });
+const INDEX_OPTIONS: Options<LessonDocument> = {
+  fields: Object.keys(FIELD_BOOSTS),
+  tokenize: listTerms,
+  processTerm: expandTerm,
+  searchOptions: {
+    boost: FIELD_BOOSTS,
+    tokenize: listQueryTerms,
+    processTerm: term => term,
+    prefix: isPrefixTerm,
+  },
+};
+
+function listLessons(course: Pick<Course, 'items'>): LessonItem[] {
+  return course.items.filter(item => item.kind === 'lesson');
+}
+
+/** Runs at build time. A document's id is its index in study order, which ranking relies on. */
+export function buildLessonIndex(course: Pick<Course, 'items'>): string {
+  const miniSearch = new MiniSearch(INDEX_OPTIONS);
+  miniSearch.addAll(listLessons(course).map(buildDocument));
+  return JSON.stringify(miniSearch);
+}
+
+function createEntry(lesson: LessonItem): LessonEntry {
+  let lines: IndexedLine[] | undefined;
+  return { lesson, getLines: () => (lines ??= extractLessonText(lesson).lines.map(indexLine)) };
+}
+
+export function loadLessonIndex(course: Pick<Course, 'items'>, indexJson: string): LessonIndex {
+  const entries = listLessons(course).map(createEntry);
+  const miniSearch = MiniSearch.loadJSON(indexJson, INDEX_OPTIONS);
 
   function findHits(query: string): Hit[] {
     for (const options of SEARCH_TIERS) {
@@ -117,7 +141,7 @@ export function createLessonIndex(): LessonIndex {
         const entry = entries[Number(hit.id)];
         if (!entry) return [];
         const hasPhrase =
-          queryTerms.length > 1 && entry.lines.some(line => containsPhrase(line, queryTerms));
+          queryTerms.length > 1 && entry.getLines().some(line => containsPhrase(line, queryTerms));
         const boost =
           (hasPhrase ? PHRASE_BOOST : 1) * (hit.id === firstUseId ? FIRST_USE_BOOST : 1);
         return { ...entry, matchedTerms: hit.terms, score: hit.score * boost };
@@ -126,17 +150,12 @@ export function createLessonIndex(): LessonIndex {
   }
 
   return {
-    addLesson(lesson) {
-      const text = extractLessonText(lesson);
-      miniSearch.add(buildDocument(entries.length, lesson, text));
-      entries.push({ lesson, lines: text.lines.map(indexLine) });
-    },
     search(query) {
       const queryTerms = listQueryTerms(query);
       return rankHits(findHits(query), queryTerms)
         .slice(0, MAX_RESULTS)
-        .flatMap(({ lesson, lines, matchedTerms }) => {
-          const line = findBestLine(lines, queryTerms, matchedTerms);
+        .flatMap(({ lesson, getLines, matchedTerms }) => {
+          const line = findBestLine(getLines(), queryTerms, matchedTerms);
           if (!line) return [];
           return {
             lesson,

@@ -14,7 +14,7 @@ const TERM = new RegExp([WORD, OPERATOR, LONE_OPERATOR].map(part => part.source)
 /** Lower-cases `word` and makes an English plural singular. Identifiers keep their endings. */
 function normalizeTerm(word: string): string {
   const term = word.toLowerCase();
-  if (!/^[a-z]{4,}$/.test(term)) return term;
+  if (!term.endsWith('s') || !/^[a-z]{4,}$/.test(term)) return term;
   return term
     .replace(/(ss|ch|sh|x)es$/, '$1')
     .replace(/([rt])ies$/, '$1y')
@@ -36,6 +36,6 @@ export function listTerms(text: string): string[] {
 
 /** Lists `term` and its parts, so that "array map" finds `array_map`, and "get" `$_GET`. */
 export function expandTerm(term: string): string[] {
-  const parts = term.split(/[$_]+/);
-  return parts.length === 1 ? [term] : [term, ...parts.filter(Boolean).map(normalizeTerm)];
+  if (!term.includes('_') && !term.startsWith('$')) return [term];
+  return [term, ...term.split(/[$_]+/).filter(Boolean).map(normalizeTerm)];
 }

@@ -1,8 +1,5 @@
 import { expect, test } from 'vitest';
-import { createLessonSearch } from '../../core/search/lessonSearch';
-import { course } from '../../src/services/course';
-
-const lessonSearch = createLessonSearch(course);
+import { lessonSearch } from '../../src/services/lessonSearch';
 
 test.each([
   ['array_map', 'transforming-lists'],

@@ -2,18 +2,15 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { formatCount } from '../../../core/format';
-import { createLessonSearch } from '../../../core/search/lessonSearch';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { CONTENT_COLUMN, Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { course } from '../../services/course';
+import { lessonSearch } from '../../services/lessonSearch';
 import { useTheme } from '../../theme/theme';
 import { SearchResultCard } from './SearchResultCard';
-
-const lessonSearch = createLessonSearch(course);
 
 const SUGGESTIONS = [
   'foreach',
