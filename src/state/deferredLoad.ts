@@ -47,10 +47,15 @@ async function loadWithRetries(
   }
 }
 
-export function startDeferredLoad(rowStore: RowStore, keys: string[]): void {
+export function startDeferredLoad(
+  rowStore: RowStore,
+  keys: string[],
+  firstScreenShown: Promise<void>,
+): void {
   useDraftStore.setState(useDraftStore.getInitialState());
   abortController = new AbortController();
-  deferredLoad = loadWithRetries(rowStore, keys, abortController.signal);
+  const { signal } = abortController;
+  deferredLoad = firstScreenShown.then(() => loadWithRetries(rowStore, keys, signal));
 }
 
 /** Discards a read in progress, which would otherwise restore erased drafts and snippets. */

@@ -44,7 +44,10 @@ async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<Lea
  * Loads what the first screen needs, then starts loading drafts and snippets in the background.
  * Rejects if `storage` cannot be read. Nothing is written then, so the call can be repeated.
  */
-export async function loadState(storage: KeyValueStorage): Promise<void> {
+export async function loadState(
+  storage: KeyValueStorage,
+  waitForPaint = () => Promise.resolve(),
+): Promise<void> {
   const rowStore = openRowStore(storage);
   const keys = await storage.getAllKeys();
   const [learnerState, { device }] = await Promise.all([
@@ -56,5 +59,5 @@ export async function loadState(storage: KeyValueStorage): Promise<void> {
   // A pull from the start restores an unreadable record from the account.
   if (rowStore.quarantineUnreadableRows() > 0) resetCursor();
   applyContentUpdate();
-  startDeferredLoad(rowStore, keys);
+  startDeferredLoad(rowStore, keys, waitForPaint());
 }

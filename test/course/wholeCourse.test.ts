@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 import { gradeCode } from '../../core/grading/gradeCode';
 import { drawQuiz, getQuizQuestion, isCorrectAnswer, scoreQuiz } from '../../core/grading/quiz';
@@ -43,7 +42,7 @@ test(
   'following Continue finishes all seven units with the exact XP',
   { timeout: 400_000 },
   async () => {
-    const runner = await createNodeRunner({ concurrency: Math.min(2, availableParallelism()) });
+    const runner = await createNodeRunner();
     onTestFinished(() => runner.close());
     const phone = await launchPhone({ course });
 

@@ -6,6 +6,11 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, ScreenScroll } from '../ui/Screen';
 
+/** The timer fires after the frame that the animation callback precedes. */
+function waitForPaint(): Promise<void> {
+  return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
 function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen footer={<Button label="Try again" onPress={resetErrorBoundary} />} plainFooter>
@@ -23,7 +28,7 @@ function PendingLoad({ onLoad }: { onLoad: (isLoaded: true) => void }) {
   const { storage } = useDevice();
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    loadState(storage).then(() => onLoad(true), showBoundary);
+    loadState(storage, waitForPaint).then(() => onLoad(true), showBoundary);
   }, [storage, onLoad, showBoundary]);
   return null;
 }
