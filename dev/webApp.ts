@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { InlineConfig } from 'vite';
+import type { InlineConfig, Plugin } from 'vite';
 
 /** `serverUrl` is proxied at /api. With null, the page hands in the in-memory backend. */
 export function getViteOptions(serverUrl: string | null): InlineConfig {
@@ -12,6 +12,17 @@ export function getViteOptions(serverUrl: string | null): InlineConfig {
     server: { proxy: serverUrl ? { '/api/': { target: serverUrl, rewrite } } : {} },
   };
 }
+
+/** Vite's preview server would compress 30 MB again for every page that a test opens. */
+const noCompressionPlugin: Plugin = {
+  name: 'no-compression',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
 
 export interface BundledApp {
   url: string;
@@ -33,6 +44,7 @@ export async function serveBundledApp(
     logLevel: 'error',
     build: { outDir },
     preview: { port: 0 },
+    plugins: [noCompressionPlugin],
   };
   await build(options);
   const server = await preview(options);

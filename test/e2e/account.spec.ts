@@ -11,6 +11,8 @@ import { getEditorCode, setEditorCode } from './support/editor';
 import { course, startWithProgress } from './support/learner';
 import { expectXp, getUnitButton } from './support/study';
 
+test.use({ startsPhp: false });
+
 const [firstLesson] = course.items;
 
 /** Returns the new account's address, with the Path open. */

@@ -11,6 +11,8 @@ import { course, getUnitItems, startWithProgress } from './support/learner';
 import { getAdBanner } from './support/store';
 import { takeQuiz } from './support/study';
 
+test.use({ startsPhp: false });
+
 test('a unit shows a banner, whose link opens', async ({ page }) => {
   await startLearning(page);
   await openScreen(page, 'Unit', { unitId: course.units[0].id });

@@ -4,6 +4,8 @@ import { createAccount, signIn } from './support/account';
 import { expect, getButton, getText, openScreen, startLearning, test } from './support/app';
 import { course, getUnitItems, startWithProgress } from './support/learner';
 
+test.use({ startsPhp: false });
+
 async function openAsGraduate(page) {
   await startWithProgress(page, course.items);
   await openScreen(page, 'Certificate');

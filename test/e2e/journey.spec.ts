@@ -3,6 +3,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { expect, getButton, getText, openTab, startLearning, test } from './support/app';
 import { course, getUnitItems, startWithProgress } from './support/learner';
 
+test.use({ startsPhp: false });
+
 const [firstLesson] = course.items;
 
 test('a new learner is invited to a lesson, which then fills My Journey', async ({ page }) => {

@@ -3,6 +3,8 @@ import { expectEditorCode } from './support/editor';
 import { course } from './support/learner';
 import { expectXp } from './support/study';
 
+test.use({ startsPhp: false });
+
 const examples = course.findItem('variables').blocks.filter(block => block.type === 'example');
 
 test.beforeEach(async ({ page }) => {

@@ -1,6 +1,8 @@
 import { expect, getButton, getText, openScreen, startLearning, test } from './support/app';
 import { getAdBanner, selectSandboxOption } from './support/store';
 
+test.use({ startsPhp: false });
+
 const BUY_LABEL = 'Buy for £4.99';
 
 async function buyFromSettings(page) {

@@ -2,6 +2,8 @@ import { expect, getButton, getText, openScreen, test } from './support/app';
 import { getUnitItems, startWithProgress } from './support/learner';
 import { answerQuizPage, expectXp, getUnitButton, takeQuiz } from './support/study';
 
+test.use({ startsPhp: false });
+
 const QUIZ_ID = 'fundamentals-quiz';
 const LESSONS_XP = 120;
 

@@ -1,6 +1,8 @@
 import { PRIVACY_POLICY } from '../../core/privacy';
 import { expect, getButton, getText, openTab, startLearning, test } from './support/app';
 
+test.use({ startsPhp: false });
+
 const getSwitch = page => page.getByRole('switch', { name: 'Daily reminder' });
 const getSchedule = page => page.getByText(/^Scheduled:/);
 

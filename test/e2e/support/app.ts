@@ -4,7 +4,13 @@ export { expect };
 
 /** Playwright's `test`, failing on any uncaught exception or console error of the app. */
 export const test = base.extend({
-  page: async ({ page }, runTest) => {
+  /** With false PHP never starts, which no screen may wait for. */
+  startsPhp: [true, { option: true }],
+  page: async ({ page, startsPhp }, runTest) => {
+    if (!startsPhp)
+      await page.route('**/webview/runner/index.html', route =>
+        route.fulfill({ contentType: 'text/html' }),
+      );
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
