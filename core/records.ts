@@ -2,10 +2,10 @@ import * as v from 'valibot';
 import { formatNumber } from './format';
 
 export const MAX_TITLE_LENGTH = 60;
-export const MAX_CODE_LENGTH = 20_000;
-export const MIN_NAME_LENGTH = 2;
-export const MAX_NAME_LENGTH = 80;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_SNIPPET_CODE_LENGTH = 20_000;
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 80;
+const MAX_EMAIL_LENGTH = 254;
 export const SIGN_IN_CODE_LENGTH = 8;
 export const MIN_FONT_SIZE = 10;
 export const MAX_FONT_SIZE = 24;
@@ -47,8 +47,9 @@ export const snippetTitleSchema = v.pipe(
 export const snippetCodeSchema = v.pipe(
   v.string(),
   v.check(
-    code => code.length <= MAX_CODE_LENGTH || countCharacters(code) <= MAX_CODE_LENGTH,
-    `A snippet can hold up to ${formatNumber(MAX_CODE_LENGTH)} characters.`,
+    code =>
+      code.length <= MAX_SNIPPET_CODE_LENGTH || countCharacters(code) <= MAX_SNIPPET_CODE_LENGTH,
+    `A snippet can hold up to ${formatNumber(MAX_SNIPPET_CODE_LENGTH)} characters.`,
   ),
 );
 

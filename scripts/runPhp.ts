@@ -3,14 +3,12 @@ import { parseArgs } from 'node:util';
 import { explainRun } from '../core/help/explainRun';
 import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../core/runner/limits';
 import type { HttpResponse } from '../core/runner/types';
+import { formatHeaderLines } from './php/formatHeaderLines';
 import { createNodeRunner } from './php/nodeRunner';
 import { type FileRun, runFile } from './php/runFile';
 
 function formatResponse({ status, headers, body }: HttpResponse): string {
-  const headerLines = Object.entries(headers).flatMap(([name, values]) =>
-    values.map(value => `${name}: ${value}`),
-  );
-  return [`HTTP ${status}`, ...headerLines, '', body, ''].join('\n');
+  return [`HTTP ${status}`, ...formatHeaderLines(headers), '', body, ''].join('\n');
 }
 
 function printText({ code, result, responses }: FileRun): void {

@@ -1,7 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
+import { SITE_HOST, SITE_ORIGIN } from '../runner/site';
 
-const SITE_HOST = 'localhost';
-const SITE_ORIGIN = `http://${SITE_HOST}`;
 const LEADING_HOST = /^(localhost|www\.[\w.-]+|[\w.-]+\.(com|org|net|io|uk|test))(:\d+)?([/?#]|$)/i;
 
 export interface SiteLocation {

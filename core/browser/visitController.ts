@@ -16,7 +16,7 @@ import {
 } from './visitSnapshot';
 
 /** Applies to the request list and to the history. */
-export const MAX_KEPT_ENTRIES = 30;
+const MAX_KEPT_ENTRIES = 30;
 const MAX_QUOTED_URL_LENGTH = 60;
 const REDIRECT_LIMIT_NOTICE = `Stopped after ${MAX_REDIRECTS} redirects in a row. Check that the page you redirect to doesn’t redirect again.`;
 
@@ -37,13 +37,13 @@ interface Navigation {
   notice: string | null;
 }
 
-function describeOutsideUrl(url: string): string {
+function describeExternalUrl(url: string): string {
   const isLong = url.length > MAX_QUOTED_URL_LENGTH;
   const quotedUrl = isLong ? `${url.slice(0, MAX_QUOTED_URL_LENGTH)}…` : url;
   return `${quotedUrl} is outside your site. Only localhost opens here.`;
 }
 
-/** Plays the browser in a visit to one script: requests, redirects, history and the request log. */
+/** Emulates a browser that visits one script: requests, redirects, history and the request log. */
 export class VisitController {
   private snapshot = EMPTY_VISIT;
   private visitState: VisitState | undefined;
@@ -60,9 +60,9 @@ export class VisitController {
     this.activeNavigation = null;
     this.visitState = undefined;
     // The previous visit stays on screen until the first navigation ends, which avoids a flash.
-    this.update({ isLoading: true });
+    this.updateSnapshot({ isLoading: true });
     this.snapshot = { ...EMPTY_VISIT, code, workspace, isLoading: true };
-    return this.navigate(async navigation => {
+    return this.runNavigation(async navigation => {
       const capturedValues: CapturedValues = new Map();
       for (const template of steps) {
         const step = fillStep(template, capturedValues);
@@ -81,11 +81,11 @@ export class VisitController {
   reset(): void {
     this.activeNavigation = null;
     this.visitState = undefined;
-    this.update(EMPTY_VISIT);
+    this.updateSnapshot(EMPTY_VISIT);
   }
 
   sendRequest(request: HttpRequest, fragment: string | null = null): Promise<void> {
-    return this.navigate(navigation => this.loadPage(navigation, request, fragment));
+    return this.runNavigation(navigation => this.loadPage(navigation, request, fragment));
   }
 
   followLink(href: string): Promise<void> {
@@ -98,14 +98,14 @@ export class VisitController {
 
   async submitForm(submission: FormSubmission): Promise<void> {
     const action = resolveHref(submission.action, this.getCurrentPath());
-    if (!action) return this.setNotice(describeOutsideUrl(submission.action));
+    if (!action) return this.setNotice(describeExternalUrl(submission.action));
     await this.sendRequest(buildFormRequest(submission, action.path), action.fragment);
   }
 
   reloadPage(): Promise<void> {
     const entry = this.snapshot.history.at(-1);
     if (!entry) return this.sendRequest(HOME_STEP.request);
-    return this.navigate(async navigation => {
+    return this.runNavigation(async navigation => {
       await this.loadPage(navigation, entry.exchange.request, entry.fragment);
       navigation.history = navigation.history.filter(candidate => candidate !== entry);
     });
@@ -116,14 +116,14 @@ export class VisitController {
     const history = this.snapshot.history.slice(0, -1);
     const entry = history.at(-1);
     if (!entry || this.activeNavigation) return;
-    this.update({ history, result: entry.exchange.result, error: null, notice: null });
+    this.updateSnapshot({ history, result: entry.exchange.result, error: null, notice: null });
   }
 
   setNotice(notice: string | null): void {
-    this.update({ notice, error: null });
+    this.updateSnapshot({ notice, error: null });
   }
 
-  private update(patch: Partial<VisitSnapshot>): void {
+  private updateSnapshot(patch: Partial<VisitSnapshot>): void {
     this.snapshot = { ...this.snapshot, ...patch };
     this.onChange(this.snapshot);
   }
@@ -133,19 +133,21 @@ export class VisitController {
   }
 
   private async openLocation(location: SiteLocation | null, url: string): Promise<void> {
-    if (!location) return this.setNotice(describeOutsideUrl(url));
+    if (!location) return this.setNotice(describeExternalUrl(url));
     const { path, fragment } = location;
     const { history } = this.snapshot;
     const exchange = history.at(-1)?.exchange;
     if (fragment !== null && exchange?.request.path === path) {
-      this.update({ history: [...history, { exchange, fragment }].slice(-MAX_KEPT_ENTRIES) });
+      this.updateSnapshot({
+        history: [...history, { exchange, fragment }].slice(-MAX_KEPT_ENTRIES),
+      });
     } else {
       await this.sendRequest({ method: 'GET', path }, fragment);
     }
   }
 
   /** Does nothing during another navigation, so a double tap submits a form once. */
-  private async navigate(load: (navigation: Navigation) => Promise<unknown>): Promise<void> {
+  private async runNavigation(load: (navigation: Navigation) => Promise<unknown>): Promise<void> {
     const { code, workspace, history, isLoading } = this.snapshot;
     if (code === null || this.activeNavigation) return;
     const navigation: Navigation = {
@@ -157,7 +159,7 @@ export class VisitController {
       notice: null,
     };
     this.activeNavigation = navigation;
-    if (!isLoading) this.update({ isLoading: true });
+    if (!isLoading) this.updateSnapshot({ isLoading: true });
 
     let runnerError: RunnerError | null = null;
     try {
@@ -175,7 +177,7 @@ export class VisitController {
     const results = navigation.exchanges.map(exchange => exchange.result);
     this.activeNavigation = null;
     this.visitState = navigation.visitState;
-    this.update({
+    this.updateSnapshot({
       exchanges: [...exchanges, ...navigation.exchanges].slice(-MAX_KEPT_ENTRIES),
       history: navigation.history.slice(-MAX_KEPT_ENTRIES),
       result: results.length > 0 ? results.reduce(mergeResults) : result,
@@ -207,7 +209,7 @@ export class VisitController {
       return this.loadPage(navigation, redirect.request, nextFragment, redirectCount + 1);
     }
     if (redirect?.request) navigation.notice = REDIRECT_LIMIT_NOTICE;
-    else if (redirect) navigation.notice = describeOutsideUrl(redirect.location);
+    else if (redirect) navigation.notice = describeExternalUrl(redirect.location);
     navigation.history.push({ exchange: loggedExchange, fragment });
     return exchange;
   }

@@ -9,3 +9,8 @@ export function fillBlanks(code: string, answers: readonly string[]): string {
   const [head = '', ...tails] = code.split(BLANK_MARKER);
   return head + tails.map((tail, index) => (answers[index] ?? '') + tail).join('');
 }
+
+/** The first accepted spelling of each blank. */
+export function getModelAnswers(acceptedAnswers: string[][]): string[] {
+  return acceptedAnswers.map(([firstSpelling = '']) => firstSpelling);
+}

@@ -1,47 +1,56 @@
 import * as v from 'valibot';
 
-const text = v.pipe(v.union([v.string(), v.number()]), v.transform(String));
-const caption = v.string();
+const textSchema = v.pipe(v.union([v.string(), v.number()]), v.transform(String));
 
 export const diagramSchema = v.variant('type', [
   v.strictObject({
     type: v.literal('anatomy'),
-    caption,
-    parts: v.array(v.strictObject({ code: text, label: v.optional(text) })),
+    caption: v.string(),
+    parts: v.array(v.strictObject({ code: textSchema, label: v.optional(textSchema) })),
   }),
   v.strictObject({
     type: v.literal('flow'),
-    caption,
+    caption: v.string(),
     steps: v.array(
-      v.strictObject({ label: text, code: v.optional(text), branch: v.optional(text) }),
+      v.strictObject({
+        label: textSchema,
+        code: v.optional(textSchema),
+        branch: v.optional(textSchema),
+      }),
     ),
   }),
   v.strictObject({
     type: v.literal('map'),
-    caption,
-    title: v.optional(text),
+    caption: v.string(),
+    title: v.optional(textSchema),
     entries: v.array(
-      v.strictObject({ key: text, value: text, highlight: v.optional(v.boolean()) }),
+      v.strictObject({ key: textSchema, value: textSchema, highlight: v.optional(v.boolean()) }),
     ),
   }),
   v.strictObject({
     type: v.literal('trace'),
-    caption,
-    rounds: v.array(v.strictObject({ state: v.array(text), result: text })),
+    caption: v.string(),
+    rounds: v.array(v.strictObject({ state: v.array(textSchema), result: textSchema })),
   }),
   v.strictObject({
     type: v.literal('sequence'),
-    caption,
-    left: text,
-    right: text,
+    caption: v.string(),
+    left: textSchema,
+    right: textSchema,
     messages: v.array(
-      v.strictObject({ from: v.picklist(['left', 'right']), code: text, note: v.optional(text) }),
+      v.strictObject({
+        from: v.picklist(['left', 'right']),
+        code: textSchema,
+        note: v.optional(textSchema),
+      }),
     ),
   }),
   v.strictObject({
     type: v.literal('tree'),
-    caption,
-    nodes: v.array(v.strictObject({ depth: v.number(), label: text, note: v.optional(text) })),
+    caption: v.string(),
+    nodes: v.array(
+      v.strictObject({ depth: v.number(), label: textSchema, note: v.optional(textSchema) }),
+    ),
   }),
 ]);
 

@@ -14,7 +14,7 @@ export function listExamples(lesson: LessonItem): ExampleBlock[] {
 }
 
 /** Throws when no example has `exampleId`. */
-export function findExample(
+export function getExample(
   course: Course,
   exampleId: string,
 ): { lesson: LessonItem; example: ExampleBlock } {

@@ -1,4 +1,10 @@
-import { PHP_CLASSES, PHP_CONSTANTS, PHP_FUNCTIONS, PHP_SUPERGLOBALS } from '../php/builtinNames';
+import {
+  PHP_CLASSES,
+  PHP_CONSTANTS,
+  PHP_FUNCTIONS,
+  PHP_SUPERGLOBALS,
+  splitNames,
+} from '../php/builtinNames';
 import { PHP_KEYWORDS } from '../php/keywords';
 
 export interface Completion {
@@ -29,13 +35,13 @@ const GLOBAL_NAMES = [
   ...toCompletions([...PHP_CONSTANTS, ...PHP_CLASSES, 'strict_types'], 'name'),
 ];
 const BUILT_IN_METHODS = toCompletions(
-  `prepare execute fetch fetchAll fetchColumn query exec bindValue lastInsertId rowCount
-  beginTransaction commit rollBack getMessage getCode format modify diff`.split(/\s+/),
+  splitNames(`prepare execute fetch fetchAll fetchColumn query exec bindValue lastInsertId rowCount
+  beginTransaction commit rollBack getMessage getCode format modify diff`),
   'function',
 );
 const BUILT_IN_CLASS_CONSTANTS = toCompletions(
-  `class FETCH_ASSOC FETCH_COLUMN FETCH_KEY_PAIR PARAM_INT ATTR_ERRMODE ATTR_DEFAULT_FETCH_MODE
-  ERRMODE_EXCEPTION`.split(/\s+/),
+  splitNames(`class FETCH_ASSOC FETCH_COLUMN FETCH_KEY_PAIR PARAM_INT ATTR_ERRMODE ATTR_DEFAULT_FETCH_MODE
+  ERRMODE_EXCEPTION`),
   'name',
 );
 

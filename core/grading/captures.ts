@@ -92,13 +92,13 @@ function fillPath(path: string, values: CapturedValues): string {
 }
 
 function fillRequest(request: HttpRequest, values: CapturedValues): HttpRequest {
-  const fill = (text: string) => fillText(text, values);
+  const fillPlaceholders = (text: string) => fillText(text, values);
   return {
     ...request,
     path: fillPath(request.path, values),
-    headers: request.headers && mapValues(request.headers, fill),
+    headers: request.headers && mapValues(request.headers, fillPlaceholders),
     body: request.body && fillBody(request.body, values),
-    form: request.form?.map(([name, value]) => [name, fill(value)]),
+    form: request.form?.map(([name, value]) => [name, fillPlaceholders(value)]),
   };
 }
 
@@ -106,15 +106,16 @@ function fillExpectation(
   expected: ResponseExpectation,
   values: CapturedValues,
 ): ResponseExpectation {
-  const fill = (text: string) => fillText(text, values);
+  const fillPlaceholders = (text: string) => fillText(text, values);
   const { headers, headersContain, body, bodyContains, bodyOmits, json } = expected;
   return {
     ...expected,
-    headers: headers && mapValues(headers, fill),
-    headersContain: headersContain && mapValues(headersContain, parts => parts.map(fill)),
-    body: body && fill(body),
-    bodyContains: bodyContains?.map(fill),
-    bodyOmits: bodyOmits?.map(fill),
+    headers: headers && mapValues(headers, fillPlaceholders),
+    headersContain:
+      headersContain && mapValues(headersContain, parts => parts.map(fillPlaceholders)),
+    body: body && fillPlaceholders(body),
+    bodyContains: bodyContains?.map(fillPlaceholders),
+    bodyOmits: bodyOmits?.map(fillPlaceholders),
     json: fillJson(json, values),
   };
 }

@@ -1,6 +1,6 @@
 import { tokenizePhp, type PhpToken, type TokenizeOptions } from '../php/tokenize';
 
-/** A token reduced to what gives it its meaning. */
+/** A token whose `text` is normalized for comparison. */
 export interface ComparableToken extends PhpToken {
   ignoresCase: boolean;
 }

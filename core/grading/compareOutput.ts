@@ -46,7 +46,7 @@ export function isSameOutput(expected: string, actual: string): boolean {
   return compareOutput(expected, actual) === null;
 }
 
-/** Puts `difference` into one sentence for the learner. */
+/** Describes `difference` in one sentence for the learner. */
 export function describeDifference(difference: OutputDifference): string {
   const { line, column, expectedLine, actualLine } = difference;
   if (actualLine === null) {

@@ -31,7 +31,7 @@ function containsPattern(tokens: ComparableToken[], pattern: string): boolean {
 }
 
 /** Returns the `required` rules that `code` does not match and the `forbidden` ones that it does. */
-export function findBrokenRules(
+export function findViolatedRules(
   question: Pick<CodeQuestion, 'required' | 'forbidden'>,
   code: string,
 ): ConstructRule[] {

@@ -39,7 +39,7 @@ export function describeRequest({
   ].join('\n');
 }
 
-/** Formats all that a step demands of its response, one demand a line. */
+/** Formats a step's `expected` and `captures`, one assertion per line. */
 export function describeExpectation({ expected, captures }: RequestStep): string {
   const { status, headersContain = {}, headersAbsent = [], body, json } = expected;
   const { bodyContains = [], bodyOmits = [] } = expected;

@@ -1,8 +1,6 @@
-import { BLANK_MARKER, fillBlanks } from '../course/blanks';
+import { fillBlanks, getModelAnswers } from '../course/blanks';
 import type { BlankQuestion } from '../course/types';
 import { isSameToken, listComparableTokens, type ComparableToken } from './comparableTokens';
-
-export { BLANK_MARKER };
 
 /** A string or heredoc that opens with an SQL statement in the course's upper-case style. */
 const SQL_STRING =
@@ -57,7 +55,7 @@ export function gradeBlanks(
   question: Pick<BlankQuestion, 'starterCode' | 'acceptedAnswers'>,
   answers: readonly string[],
 ): boolean[] {
-  const modelAnswers = question.acceptedAnswers.map(([firstSpelling = '']) => firstSpelling);
+  const modelAnswers = getModelAnswers(question.acceptedAnswers);
   return question.acceptedAnswers.map((acceptedSpellings, blankIndex) => {
     const completeCode = (spelling: string) =>
       fillBlanks(

@@ -1,13 +1,10 @@
 import type { CodeQuestion, TestCase } from '../course/types';
 import type { PhpRunner } from '../runner/types';
-import { buildCaseOptions } from './caseOptions';
 import { normalizeOutput } from './compareOutput';
-import { findBrokenRules } from './constructRules';
+import { findViolatedRules } from './constructRules';
 import { buildSkippedStep, gradeRequestCase } from './gradeRequestCase';
 import { gradeScriptCase } from './gradeScriptCase';
 import type { CaseResult, CodeGrade } from './types';
-
-export { buildCaseOptions };
 
 function buildSkippedCase(testCase: TestCase): CaseResult {
   const message = 'Not run, because an earlier case ran out of time.';
@@ -55,7 +52,7 @@ export async function gradeCode(
     onCaseResult?.(caseResult, index);
   }
   const passedCount = cases.filter(({ status }) => status === 'passed').length;
-  const ruleMessages = findBrokenRules(question, code).map(rule => rule.message);
+  const ruleMessages = findViolatedRules(question, code).map(rule => rule.message);
   return {
     passed: passedCount === cases.length && ruleMessages.length === 0,
     score: Math.floor((100 * passedCount) / cases.length),

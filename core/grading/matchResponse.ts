@@ -83,7 +83,7 @@ function findBodyMismatch(expected: ResponseExpectation, body: string): string |
   return expected.json === undefined ? null : findJsonMismatch(expected.json, body);
 }
 
-/** Returns one sentence on the first way that `response` misses `expected`, or null. */
+/** Describes the first mismatch between `response` and `expected`, or returns null. */
 export function findResponseMismatch(
   expected: ResponseExpectation,
   response: HttpResponse,

@@ -39,7 +39,7 @@ export interface QuizScore {
 }
 
 /** Shuffles `bank` so that no lesson has a second question before every lesson has a first. */
-function spreadOverLessons(bank: Question[], random: RandomSource): Question[] {
+function interleaveByLesson(bank: Question[], random: RandomSource): Question[] {
   const lessonIds = shuffleValues([...new Set(bank.map(question => question.lessonId))], random);
   return lessonIds
     .flatMap(lessonId => {
@@ -51,7 +51,7 @@ function spreadOverLessons(bank: Question[], random: RandomSource): Question[] {
 }
 
 export function drawQuiz(bank: Question[], random: RandomSource): QuizAttempt {
-  const entries = spreadOverLessons(bank, random)
+  const entries = interleaveByLesson(bank, random)
     .slice(0, QUIZ_LENGTH)
     .map(question => ({
       questionId: question.id,

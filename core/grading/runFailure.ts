@@ -6,16 +6,16 @@ const UNCAUGHT_EXCEPTION = /^ {2}thrown in .* on line \d+$/m;
 const WARNING = /\b(Warning|Notice|Deprecated): .* on line \d+/;
 
 /** `exitOk` alone cannot tell a fatal error from a deliberate `exit(1)`. */
-export function hasFatalError({ exitOk, stderr }: RunResult): boolean {
+function hasFatalError({ exitOk, stderr }: RunResult): boolean {
   return UNCAUGHT_EXCEPTION.test(stderr) || (!exitOk && FATAL_ERROR.test(stderr));
 }
 
 /** Lines that the script itself logs to stderr are not warnings. */
-export function hasWarning(result: RunResult): boolean {
+function hasWarning(result: RunResult): boolean {
   return WARNING.test(result.stderr);
 }
 
-/** Returns why `result` fails whatever it printed, or null when its output decides. */
+/** Returns why `result` fails regardless of its output, or null if it does not. */
 export function findRunFailure(result: RunResult, noWarnings: boolean): string | null {
   if (result.timedOut) return `Your code was still running after ${TIME_LIMIT_MS / 1000} s.`;
   if (result.outputCapped) return `Your code printed more than ${MAX_OUTPUT_BYTES / 1024} KB.`;

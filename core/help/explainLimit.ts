@@ -1,6 +1,6 @@
 import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../runner/limits';
 import type { RunResult } from '../runner/types';
-import { findEndlessLoop, findRecursiveCall } from './inspect/loops';
+import { findInfiniteLoop, findRecursiveCall } from './inspect/loops';
 import { hasText, type Source } from './source';
 import { renderHelp } from './template';
 import type { ErrorHelp, HelpTemplate } from './types';
@@ -8,7 +8,7 @@ import type { ErrorHelp, HelpTemplate } from './types';
 type Cause = Omit<HelpTemplate, 'title'> & { line: number | null };
 
 function findCause(source: Source, timedOut: boolean): Cause {
-  const loop = findEndlessLoop(source);
+  const loop = findInfiniteLoop(source);
   if (loop?.hasEmptyBody) {
     const text =
       'The `;` straight after the condition is the whole body of this loop, so nothing ever changes. Remove it.';

@@ -2,7 +2,7 @@ import type { Source } from './source';
 import { renderHelp } from './template';
 import type { ErrorHelp, HelpTemplate } from './types';
 
-const MISSPELT_TAG = /<[ \t]+\?php|<\?[ \t]+php|<php\b|<\?php\S|<\?p[a-z]{1,3}\s|^\?php\b/im;
+const MISSPELLED_TAG = /<[ \t]+\?php|<\?[ \t]+php|<php\b|<\?php\S|<\?p[a-z]{1,3}\s|^\?php\b/im;
 const SHORT_TAG = /<\?(?:[\s$]|echo|if)/;
 const HTML_TAG = /<[a-z!]/i;
 const PHP_STATEMENT = new RegExp(
@@ -18,7 +18,7 @@ const PHP_STATEMENT = new RegExp(
   'm',
 );
 
-const MISSPELT_TAG_HELP: HelpTemplate = {
+const MISSPELLED_TAG_HELP: HelpTemplate = {
   title: 'The opening tag is not quite right',
   text: 'Write exactly `<?php`, with no space inside it, and a space or a new line after it.',
   lessonId: 'first-script',
@@ -43,7 +43,7 @@ export function explainOpenTag(source: Source, stdout: string): ErrorHelp | null
     const markupOffset: number | undefined = isInMarkup ? 0 : HTML_TAG.exec(text)?.index;
     isInMarkup = markupOffset !== undefined;
     const candidates = [
-      { match: MISSPELT_TAG.exec(text), template: MISSPELT_TAG_HELP },
+      { match: MISSPELLED_TAG.exec(text), template: MISSPELLED_TAG_HELP },
       { match: SHORT_TAG.exec(text), template: SHORT_TAG_HELP },
       { match: PHP_STATEMENT.exec(text.slice(0, markupOffset)), template: MISSING_TAG_HELP },
     ];

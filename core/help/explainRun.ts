@@ -1,3 +1,4 @@
+import { normalizeCode } from '../editor/normalizeCode';
 import type { RunResult } from '../runner/types';
 import { parseDiagnostics } from './diagnostics';
 import { explainDiagnostic } from './explainDiagnostic';
@@ -7,14 +8,12 @@ import { explainTypography } from './explainTypography';
 import { parseSource } from './source';
 import type { ErrorHelp } from './types';
 
-export type { ErrorHelp };
-
 /**
- * Explains in plain words what went wrong when `code` gave `result`. Returns null for sound code.
+ * Explains in plain words what went wrong when `code` gave `result`. Returns null for valid code.
  * `setupCode` holds the statements that preset variables for the run, if any did.
  */
 export function explainRun(code: string, result: RunResult, setupCode?: string): ErrorHelp | null {
-  const normalizedCode = code.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const normalizedCode = normalizeCode(code);
   const typographyHelp = explainTypography(normalizedCode);
   if (typographyHelp) return typographyHelp;
 

@@ -37,8 +37,8 @@ const DASH_CONTEXT_LENGTH = 40;
 function getDashReplacement(code: string, offset: number): string {
   const before = code.slice(Math.max(0, offset - DASH_CONTEXT_LENGTH), offset);
   const after = code.slice(offset + 1, offset + DASH_CONTEXT_LENGTH);
-  const neighbours = before.slice(-1) + after.charAt(0);
-  if (neighbours.includes('-') || LONG_DASH.test(neighbours)) return '-';
+  const adjacentCharacters = before.slice(-1) + after.charAt(0);
+  if (adjacentCharacters.includes('-') || LONG_DASH.test(adjacentCharacters)) return '-';
 
   const isPostfix = /^\s*(?:$|[;,)\]}<]|[=!]=|>[\s\d=]|\?>|\.\s)/.test(after);
   const prefixContext = code[offset] === '—' ? /(?:[;{}(,=[\n]|echo|return)\s*$/ : /[;{}]\s*$/;
@@ -101,26 +101,22 @@ function repairName(code: string, token: PhpToken): TokenRepair {
   return { edits };
 }
 
-function repairToken(code: string, token: PhpToken, hasBrokenString: boolean): TokenRepair {
+function repairToken(code: string, token: PhpToken, hasStringError: boolean): TokenRepair {
   if (token.kind === 'html') return repairOpenTag(token);
   if (token.kind === 'name' || token.kind === 'variable') return repairName(code, token);
-  if (token.kind === 'string' && hasBrokenString) return repairMixedString(code, token);
+  if (token.kind === 'string' && hasStringError) return repairMixedString(code, token);
   return { edits: [] };
 }
 
 /** Repairs tokens from `startOffset` until one needs the rest of the code tokenized again. */
-function repairTokensFrom(
-  code: string,
-  startOffset: number,
-  hasBrokenString: boolean,
-): TokenRepair {
+function repairTokensFrom(code: string, startOffset: number, hasStringError: boolean): TokenRepair {
   const edits: TypographyEdit[] = [];
   let stringStart: number | undefined;
   for (const token of new PhpTokenizer(code, startOffset > 0, startOffset).readTokens()) {
     const endedStringStart = token.stringStart === stringStart ? undefined : stringStart;
     stringStart = token.stringStart;
     if (
-      hasBrokenString &&
+      hasStringError &&
       endedStringStart !== undefined &&
       endsAtOpeningQuote(code, endedStringStart, token.start)
     ) {
@@ -128,7 +124,7 @@ function repairTokensFrom(
       const lineStart = code.lastIndexOf('\n', endedStringStart);
       return { edits: edits.filter(edit => edit.start < lineStart) };
     }
-    const repair = repairToken(code, token, hasBrokenString);
+    const repair = repairToken(code, token, hasStringError);
     repair.edits.forEach(edit => edits.push(edit));
     if (repair.resumeOffset !== undefined) return { edits, resumeOffset: repair.resumeOffset };
   }
@@ -138,11 +134,11 @@ function repairTokensFrom(
 /** Lists, in order, the typographic characters in `code` outside strings, comments and HTML. */
 export function findTypographyEdits(code: string): TypographyEdit[] {
   if (!NON_ASCII.test(code)) return [];
-  const hasBrokenString = hasMalformedString(parseSource(code).tokens);
+  const hasStringError = hasMalformedString(parseSource(code).tokens);
   const repairs: TokenRepair[] = [];
   let offset: number | undefined = 0;
   while (offset !== undefined) {
-    const repair: TokenRepair = repairTokensFrom(code, offset, hasBrokenString);
+    const repair: TokenRepair = repairTokensFrom(code, offset, hasStringError);
     repairs.push(repair);
     offset = repair.resumeOffset;
   }

@@ -1,7 +1,5 @@
 import { PHP_KEYWORDS } from './keywords';
 
-export { PHP_KEYWORDS };
-
 export type PhpTokenKind =
   | 'html'
   | 'tag'

@@ -1,5 +1,6 @@
 import type { Course } from '../course/courseIndex';
 import type { Item } from '../course/types';
+import { formatCount } from '../format';
 import { isItemDone } from './itemProgress';
 import { findBlockingUnit, type LearnerProgress } from './units';
 
@@ -25,8 +26,9 @@ export function getItemLock(course: Course, learner: LearnerProgress, item: Item
 
   const conditions: string[] = [];
   if (blockingUnit) conditions.push(`unit ${blockingUnit.order}`);
-  if (remainingLessonIds.length === 1) conditions.push('1 more lesson');
-  if (remainingLessonIds.length > 1) conditions.push(`${remainingLessonIds.length} more lessons`);
+  if (remainingLessonIds.length > 0) {
+    conditions.push(formatCount(remainingLessonIds.length, 'more lesson'));
+  }
   if (conditions.length === 0) return null;
 
   return {

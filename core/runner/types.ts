@@ -4,7 +4,7 @@ export interface PreparedDatabase {
   sql: string;
 }
 
-/** What a script finds around it. Paths are relative to the directory of index.php. */
+/** A script's files and environment. Paths are relative to the directory of index.php. */
 export interface Workspace {
   files?: Record<string, string>;
   database?: PreparedDatabase;
@@ -55,7 +55,7 @@ export interface HttpResponse {
   body: string;
 }
 
-/** What lasts from one request of a visit to the next. The runner itself keeps nothing. */
+/** The state that persists between the requests of a visit. The runner itself is stateless. */
 export interface VisitState {
   /** Serialized in-memory files: sessions, uploads, SQLite databases. */
   fileSnapshot: string;

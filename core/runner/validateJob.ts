@@ -1,3 +1,4 @@
+import { formatNumber } from '../format';
 import {
   MAX_CODE_CHARACTERS,
   MAX_REQUEST_BODY_BYTES,
@@ -17,7 +18,7 @@ function refuseJob(message: string): never {
 
 function validateLength(subject: string, text: string, maxLength: number): void {
   if (text.length > maxLength) {
-    refuseJob(`${subject} can hold up to ${maxLength.toLocaleString('en-GB')} characters.`);
+    refuseJob(`${subject} can hold up to ${formatNumber(maxLength)} characters.`);
   }
 }
 

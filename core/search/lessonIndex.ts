@@ -35,7 +35,7 @@ const FIRST_USE_BOOST = 2;
 
 const QUESTION_WORDS = ['a', 'an', 'the', 'how', 'what', 'why', 'is', 'to', 'i', 'my'];
 
-/** Tried in order until one has hits, so that near spellings never dilute exact matches. */
+/** Tried in order until one has hits, so that fuzzy matches never mix with exact ones. */
 const SEARCH_TIERS: SearchOptions[] = [
   { combineWith: 'AND' },
   { combineWith: 'AND', fuzzy: getMaxEditDistance },

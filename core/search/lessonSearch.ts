@@ -1,8 +1,6 @@
 import type { Course } from '../course/courseIndex';
 import { loadLessonIndex, type LessonIndex, type SearchResult } from './lessonIndex';
 
-export type { SearchResult };
-
 export interface LessonSearch {
   /** Loads the index ahead of the first search. Later calls do no work. */
   prepare(): Promise<void>;

@@ -8,7 +8,7 @@ function pickEarliest(first: string | null, second: string | null): string | nul
   return first < second ? first : second;
 }
 
-/** The newer record wins, except that nothing the learner has achieved is taken back. */
+/** The newer record wins, except that `done`, `bestScore` and `xpAwarded` never regress. */
 export function mergeProgress(first: Progress, second: Progress): Progress {
   const newer = pickNewer(first, second, progress => STATUS_RANK[progress.status]);
   return {

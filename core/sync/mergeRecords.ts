@@ -34,7 +34,7 @@ function mergePair(
   throw new Error(`Cannot merge a ${incoming.kind} record into a ${stored.kind} record.`);
 }
 
-/** The one merge of the app and the server. Merging the same records again changes nothing. */
+/** Merges `incoming` into the stored records. Idempotent, and shared by the app and the server. */
 export function mergeRecords(findStored: FindStoredRecord, incoming: SyncRecord[]): MergeResult {
   const changed = new Map<string, SyncRecord>();
   const copyKeys = new Set<string>();

@@ -79,7 +79,7 @@ export function planPush(
     changed.forEach(changedRecord => plan.changed.set(getRecordKey(changedRecord), changedRecord));
   }
 
-  // Tombstones go first, so that they free room for the new snippets of the same push.
+  // Tombstones go first, so that they free quota for the new snippets of the same push.
   const entries = [...pushed.entries()].sort(
     ([, first], [, second]) => Number(isValidTombstone(second)) - Number(isValidTombstone(first)),
   );

@@ -1,4 +1,4 @@
-/** Stamps an edit `max(now, previous + 1 ms)`, so that it beats its predecessor on a slow clock. */
+/** Stamps an edit `max(now, previous + 1 ms)`, so that timestamps increase despite clock skew. */
 export function getNextTimestamp(previous: string, now: Date): string {
   return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
 }

@@ -2,9 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import type { LicenseNotice, LicenseNotices } from '../../core/licenses';
+import { FONTS_DIRECTORY } from '../native/projectFiles';
 
 const INTERPRETER_DIRECTORY = 'node_modules/@php-wasm/web-8-5';
-const FONTS_DIRECTORY = 'src/assets/fonts';
 const FONT_LICENSE_SUFFIX = '-LICENSE.txt';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 

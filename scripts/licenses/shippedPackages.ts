@@ -69,7 +69,7 @@ async function listInputFiles(rootDirectory: string, options: BuildOptions): Pro
 }
 
 /** The distinct package directories, such as `node_modules/react`, that contain `files`. */
-export function getPackageDirectories(files: string[]): string[] {
+function getPackageDirectories(files: string[]): string[] {
   return [...new Set(files.flatMap(file => PACKAGE_DIRECTORY_PATTERN.exec(file)?.[0] ?? []))];
 }
 

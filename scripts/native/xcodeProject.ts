@@ -50,7 +50,7 @@ function findAssetCatalogProblems(rootDirectory: string): string[] {
   return listFiles(catalogDirectory, /Contents\.json$/).flatMap(manifest =>
     findCaptures(readText(manifest), /"filename"\s*:\s*"(.+?)"/g)
       .filter(fileName => !existsSync(path.join(path.dirname(manifest), fileName)))
-      .map(fileName => `The asset catalogue names a missing file: ${fileName}`),
+      .map(fileName => `The asset catalog names a missing file: ${fileName}`),
   );
 }
 

@@ -8,7 +8,7 @@ import type {
   VisitState,
 } from '../../core/runner/types';
 
-const RequestsSchema = v.pipe(
+const requestsSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.array(
@@ -34,7 +34,7 @@ function readText(file: string): string {
 }
 
 function readRequests(file: string): HttpRequest[] {
-  const parsed = v.safeParse(RequestsSchema, readText(file));
+  const parsed = v.safeParse(requestsSchema, readText(file));
   if (!parsed.success) {
     throw new Error(
       `${file} must hold [{method, path, headers?, body?}].\n${v.summarize(parsed.issues)}`,

@@ -34,7 +34,7 @@ export async function sendCode(
 }
 
 /**
- * Verifies and spends the code, and runs `action` for the address that it was mailed to, in one
+ * Verifies and consumes the code, and runs `action` for the address that it was mailed to, in one
  * transaction. If `action` rejects, the code stays valid.
  */
 export async function redeemCode<Result>(
@@ -53,7 +53,7 @@ export async function redeemCode<Result>(
   return outcome;
 }
 
-/** Exchanges a code for a token. Only issuing the token spends the code. */
+/** Exchanges a code for a token. Only issuing the token consumes the code. */
 export function createSession(
   context: ServerContext,
   { challengeId, code, create }: SignInRequest,

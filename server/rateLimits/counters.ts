@@ -26,7 +26,7 @@ export async function consumeRateLimit(database: Queryable, limit: RateLimit): P
   }
 }
 
-/** Returns one accepted hit. Refused hits, which count past `maxHitCount`, are dropped with it. */
+/** Undoes one accepted hit. Refused hits, which count past `maxHitCount`, are dropped with it. */
 export async function refundRateLimit(database: Queryable, limit: RateLimit): Promise<void> {
   await database.query(
     'UPDATE rate_limits SET hit_count = least(hit_count, $2) - 1 WHERE key = $1 AND hit_count > 0',

@@ -24,7 +24,7 @@ describeBackends(client => {
     await expect(client.backend.signIn(challenge)).rejects.toMatchObject({ code: 'no_account' });
   });
 
-  test('no_account spends neither the code nor its last attempt', async () => {
+  test('no_account consumes neither the code nor its last attempt', async () => {
     const email = createEmail();
     const challenge = await client.receiveCode(email);
     await submitWrongCodes(challenge, 4);

@@ -13,13 +13,18 @@ describeBackends(client => {
     return token;
   }
 
-  test('a finished course earns a certificate with a serial and the trimmed name', async () => {
+  test('a finished course earns a certificate with a serial', async () => {
     const token = await createAccountWith(COMPLETE_PROGRESS);
-    const request = { ...REQUEST, printedName: '  Ana  Ruiz ' };
-    expect(await client.backend.issueCertificate(token, request)).toMatchObject({
+    expect(await client.backend.issueCertificate(token, REQUEST)).toMatchObject({
       ...REQUEST,
       serial: expect.stringMatching(/^TL(-[0-9A-HJKMNP-TV-Z]{4}){3}$/),
     });
+  });
+
+  test('extra spaces are removed from the name', async () => {
+    const token = await createAccountWith(COMPLETE_PROGRESS);
+    const request = { ...REQUEST, printedName: '  Ana  Ruiz ' };
+    expect(await client.backend.issueCertificate(token, request)).toMatchObject(REQUEST);
   });
 
   test.each([

@@ -1,23 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
-import { createHttpBackend } from '../../src/services/backend/httpBackend';
+import { expect, test } from 'vitest';
+import { createHtmlHandler, startStubBackend } from '../support/stubBackend';
 import { buildProgress } from '../support/syncRecords';
-
-async function startBackend(handleRequest, timeoutMs?) {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  return createHttpBackend(`http://127.0.0.1:${server.address().port}`, timeoutMs);
-}
-
-function createHtmlHandler(status) {
-  return (_request, response) =>
-    response.writeHead(status, { 'Content-Type': 'text/html' }).end('<h1>Hotel Wi-Fi</h1>');
-}
 
 test.each([
   [200, 'malformed_reply'],
@@ -25,28 +8,28 @@ test.each([
   [404, 'malformed_reply'],
   [502, 'unavailable'],
 ])('an HTML reply with status %i is the transient error %s', async (status, code) => {
-  const backend = await startBackend(createHtmlHandler(status));
+  const backend = await startStubBackend(createHtmlHandler(status));
   await expect(backend.push('token', [])).rejects.toMatchObject({ code, isTransient: true });
 });
 
 test('an HTML page does not count as a deleted account', async () => {
-  const backend = await startBackend(createHtmlHandler(200));
+  const backend = await startStubBackend(createHtmlHandler(200));
   await expect(backend.deleteAccount('token')).rejects.toMatchObject({ code: 'malformed_reply' });
 });
 
 test('a dropped connection is reported as offline', async () => {
-  const backend = await startBackend(request => request.socket.destroy());
+  const backend = await startStubBackend(request => request.socket.destroy());
   await expect(backend.pull('token', 0)).rejects.toMatchObject({ code: 'offline' });
 });
 
 test('a server that never answers is reported as a timeout', async () => {
-  const backend = await startBackend(() => {}, 50);
+  const backend = await startStubBackend(() => {}, 50);
   await expect(backend.pull('token', 0)).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('the request for ads carries no token from an earlier call', async () => {
   const authorizations = [];
-  const backend = await startBackend((request, response) => {
+  const backend = await startStubBackend((request, response) => {
     authorizations.push(request.headers.authorization);
     response.end(JSON.stringify({ refused: [], creatives: [] }));
   });
@@ -58,7 +41,7 @@ test('the request for ads carries no token from an earlier call', async () => {
 test('a pulled record of an unknown kind is skipped alone', async () => {
   const progress = buildProgress('echo');
   const records = [{ kind: 'bookmark', value: {} }, progress];
-  const backend = await startBackend((_request, response) =>
+  const backend = await startStubBackend((_request, response) =>
     response.end(JSON.stringify({ records, cursor: 2, hasMore: false, certificate: null })),
   );
   expect(await backend.pull('token', 0)).toMatchObject({ records: [progress], cursor: 2 });

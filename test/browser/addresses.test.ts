@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { resolveAddress, resolveHref } from '../../core/browser/addresses';
 import { buildFormRequest } from '../../core/browser/forms';
 import { findRedirect } from '../../core/browser/redirects';
 
 describe('resolveHref', () => {
-  it.each([
+  test.each([
     ['', '/shop/tea?page=2'],
     ['coffee', '/shop/coffee'],
     ['../about', '/about'],
@@ -15,11 +15,11 @@ describe('resolveHref', () => {
     expect(resolveHref(href, '/shop/tea?page=2')).toEqual({ path: expectedPath, fragment: null });
   });
 
-  it('separates the fragment from the path', () => {
+  test('separates the fragment from the path', () => {
     expect(resolveHref('/faq#delivery', '/')).toEqual({ path: '/faq', fragment: 'delivery' });
   });
 
-  it.each([
+  test.each([
     'https://example.com',
     '//example.com',
     'http://localhost@example.com',
@@ -31,7 +31,7 @@ describe('resolveHref', () => {
 });
 
 describe('resolveAddress', () => {
-  it.each([
+  test.each([
     ['', '/'],
     ['about.php', '/about.php'],
     [' Localhost/about ', '/about'],
@@ -41,13 +41,13 @@ describe('resolveAddress', () => {
     expect(resolveAddress(address, '/shop/tea')?.path).toBe(expectedPath);
   });
 
-  it('returns null for another host without a scheme', () => {
+  test('returns null for another host without a scheme', () => {
     expect(resolveAddress('example.com/about', '/')).toBeNull();
   });
 });
 
 describe('buildFormRequest', () => {
-  it('replaces the query string of a GET action', () => {
+  test('replaces the query string of a GET action', () => {
     const submission = {
       action: '',
       method: 'GET',
@@ -70,7 +70,7 @@ describe('findRedirect', () => {
       response: { status, headers: { location: ['7'] }, body: '' },
     })?.request;
 
-  it.each([
+  test.each([
     ['POST', 301],
     ['POST', 302],
     ['POST', 303],
@@ -83,7 +83,7 @@ describe('findRedirect', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['PUT', 302],
     ['POST', 307],
     ['POST', 308],
@@ -96,7 +96,7 @@ describe('findRedirect', () => {
     });
   });
 
-  it('ignores the Location header of a 201', () => {
+  test('ignores the Location header of a 201', () => {
     expect(getRedirectRequest('POST', 201)).toBeUndefined();
   });
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createRequestDraft, requestDraftSchema } from '../../core/browser/composer';
 
 function parseDraft(fields) {
@@ -8,7 +8,7 @@ function parseDraft(fields) {
   return { request: output, errors: issues && v.flatten(issues).nested };
 }
 
-it('sends valid JSON unchanged, with its Content-Type', () => {
+test('sends valid JSON unchanged, with its Content-Type', () => {
   const body = '{"title": "The “Best” Book", "price": 10.0}';
   expect(parseDraft({ body }).request).toEqual({
     method: 'POST',
@@ -18,7 +18,7 @@ it('sends valid JSON unchanged, with its Content-Type', () => {
   });
 });
 
-it.each([
+test.each([
   ['{“title”:\u00a0“Ana’s book”}', '{"title": "Ana’s book"}'],
   ['{“title”: "The “Best” Book"}', '{"title": "The “Best” Book"}'],
   ['{"title”: "Emma”}', '{"title": "Emma"}'],
@@ -26,7 +26,7 @@ it.each([
   expect(parseDraft({ body }).request.body).toBe(expectedBody);
 });
 
-it.each([
+test.each([
   ["{'title': 'Emma'}", 'not single ones'],
   ['{"year": 1815,}', 'Remove the comma'],
   ['{title: "Emma"}', 'each name in double quotes'],
@@ -40,11 +40,11 @@ it.each([
   expect(parseDraft({ body }).errors).toEqual({ body: [expect.stringContaining(expectedAdvice)] });
 });
 
-it('sends invalid JSON when allowInvalidJson is set', () => {
+test('sends invalid JSON when allowInvalidJson is set', () => {
   expect(parseDraft({ body: '{oops', allowInvalidJson: true }).errors).toBeUndefined();
 });
 
-it('parses header lines with CRLF, blank lines, padding and a repeated name', () => {
+test('parses header lines with CRLF, blank lines, padding and a repeated name', () => {
   const headers = ' Accept : text/html\r\n\r\naccept:*/*\r\nReferer: http://localhost/ ';
   expect(parseDraft({ headers }).request.headers).toEqual({
     Accept: 'text/html, */*',
@@ -52,19 +52,19 @@ it('parses header lines with CRLF, blank lines, padding and a repeated name', ()
   });
 });
 
-it('names the line of a malformed header', () => {
+test('names the line of a malformed header', () => {
   expect(parseDraft({ headers: 'Accept: */*\nBearer abc' }).errors).toEqual({
     headers: [expect.stringContaining('Line 2')],
   });
 });
 
-it('rejects the URL of another host', () => {
+test('rejects the URL of another host', () => {
   expect(parseDraft({ path: 'https://example.com/books' }).errors).toEqual({
     path: [expect.stringContaining('Type a path')],
   });
 });
 
-it('omits the body of a GET request', () => {
+test('omits the body of a GET request', () => {
   expect(parseDraft({ method: 'GET', body: '{oops' }).request).toEqual({
     method: 'GET',
     path: '/books',
@@ -72,7 +72,7 @@ it('omits the body of a GET request', () => {
   });
 });
 
-it('resends a form as a URL-encoded body', () => {
+test('resends a form as a URL-encoded body', () => {
   const draft = createRequestDraft({ method: 'POST', path: '/', form: [['item', 'Green tea']] });
   expect(parseDraft(draft).request).toMatchObject({
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },

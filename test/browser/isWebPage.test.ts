@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { isWebPage } from '../../core/browser/isWebPage';
 
-it.each([
+test.each([
   '<h1><?= 2 + 3 ?></h1>',
   '<?php echo "Hello<br>";',
   '<?php echo "<p>Hello, $name</p>";',
@@ -15,7 +15,7 @@ it.each([
   expect(isWebPage(code)).toBe(true);
 });
 
-it.each([
+test.each([
   '',
   '<?php echo 2 + 3;',
   '<?php // Reads $_GET and calls header()',

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { indentJson, splitJsonSpans } from '../../core/browser/json';
 import { classifyBody, formatStatus } from '../../core/browser/responseBody';
 
 describe('indentJson', () => {
-  it('keeps numbers, escapes and key order as written', () => {
+  test('keeps numbers, escapes and key order as written', () => {
     expect(indentJson('{"9":10.0,"1":9223372036854775807,"url":"a\\/\\u00e9"}')).toBe(
       '{\n  "9": 10.0,\n  "1": 9223372036854775807,\n  "url": "a\\/\\u00e9"\n}',
     );
   });
 
-  it('indents as JSON.stringify does', () => {
+  test('indents as JSON.stringify does', () => {
     fc.assert(
       fc.property(fc.jsonValue({ maxDepth: 5 }), value => {
         expect(indentJson(JSON.stringify(value, null, '\t'))).toBe(JSON.stringify(value, null, 2));
@@ -19,13 +19,13 @@ describe('indentJson', () => {
     );
   });
 
-  it('grows linearly with nesting depth', () => {
+  test('grows linearly with nesting depth', () => {
     const text = '['.repeat(2000) + ']'.repeat(2000);
     expect(indentJson(text).length).toBeLessThan(text.length * 30);
   });
 });
 
-it('tells JSON names from string values', () => {
+test('tells JSON names from string values', () => {
   const spans = splitJsonSpans('"a": "b: 1", "c": [-1.5e3, null]');
   expect(spans.filter(span => span.kind !== 'punctuation')).toEqual([
     { kind: 'name', text: '"a":' },
@@ -36,7 +36,7 @@ it('tells JSON names from string values', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['text/html; charset=UTF-8', '{"id":1}', 'html'],
   ['Application/JSON', '{"id":1}', 'json'],
   ['application/problem+json', '{"id":1}', 'json'],
@@ -50,7 +50,7 @@ it.each([
   expect(classifyBody(response).kind).toBe(expectedKind);
 });
 
-it.each([
+test.each([
   [404, '404 Not Found'],
   [299, '299'],
 ])('formats status %i as %s', (status, expectedText) => {

@@ -1,8 +1,9 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { MAX_REDIRECTS } from '../../core/browser/redirects';
 import { VisitController } from '../../core/browser/visitController';
 import { EMPTY_VISIT } from '../../core/browser/visitSnapshot';
-import { createNodeRunner } from '../../scripts/php/nodeRunner';
+import { runner } from '../support/phpRunner';
+import { buildStep } from '../support/questionBuilders';
 
 const COUNTER_CODE =
   '<?php session_start(); echo $_SESSION["count"] = ($_SESSION["count"] ?? 0) + 1;';
@@ -12,25 +13,9 @@ $token = $_SESSION['token'] ??= bin2hex(random_bytes(16));
 if ($_POST) exit($_POST['token'] === $token ? 'Saved' : 'Refused');
 echo "<input name='token' value='$token'>";`;
 const CSRF_STEPS = [
-  createStep({ captures: [{ name: 'token', source: 'field', key: 'token' }] }),
-  createStep({ request: { method: 'POST', path: '/', form: [['token', '{{token}}']] } }),
+  buildStep({}, { captures: [{ name: 'token', source: 'field', key: 'token' }] }),
+  buildStep({ method: 'POST', form: [['token', '{{token}}']] }),
 ];
-
-let runner;
-beforeAll(async () => {
-  runner = await createNodeRunner({ concurrency: 1 });
-});
-afterAll(() => runner.close());
-
-function createStep(fields = {}) {
-  return {
-    request: { method: 'GET', path: '/' },
-    newVisitor: false,
-    captures: [],
-    expected: {},
-    ...fields,
-  };
-}
 
 function createVisit() {
   const visit = {
@@ -47,34 +32,34 @@ async function startVisit(code, steps = undefined) {
   return visit;
 }
 
-it('keeps the session across a reload', async () => {
+test('keeps the session across a reload', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.reloadPage();
   expect(visit.getBody()).toBe('2');
 });
 
-it('drops the session when a new visit starts', async () => {
+test('drops the session when a new visit starts', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.start(COUNTER_CODE);
   expect(visit.snapshot.exchanges.map(exchange => exchange.response.body)).toEqual(['1']);
 });
 
-it('replays steps with the token of the new session', async () => {
+test('replays steps with the token of the new session', async () => {
   expect((await startVisit(CSRF_CODE, CSRF_STEPS)).getBody()).toBe('Saved');
 });
 
-it('stops a replay when the page lacks a captured value', async () => {
+test('stops a replay when the page lacks a captured value', async () => {
   const { snapshot } = await startVisit('<p>No form</p>', CSRF_STEPS);
   expect(snapshot.exchanges).toHaveLength(1);
   expect(snapshot.notice).toContain('an input named “token”');
 });
 
-it('replays a newVisitor step without cookies', async () => {
-  const visit = await startVisit(COUNTER_CODE, [createStep(), createStep({ newVisitor: true })]);
+test('replays a newVisitor step without cookies', async () => {
+  const visit = await startVisit(COUNTER_CODE, [buildStep(), buildStep({}, { newVisitor: true })]);
   expect(visit.getBody()).toBe('1');
 });
 
-it('goes back without a request', async () => {
+test('goes back without a request', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.followLink('/next');
   visit.controller.goBack();
@@ -82,20 +67,20 @@ it('goes back without a request', async () => {
   expect(visit.snapshot.exchanges).toHaveLength(2);
 });
 
-it('adds no history entry on reload', async () => {
+test('adds no history entry on reload', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.reloadPage();
   expect(visit.snapshot.history).toHaveLength(1);
 });
 
-it('follows a fragment link without a request', async () => {
+test('follows a fragment link without a request', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.followLink('#end');
   expect(visit.snapshot.history.at(-1).fragment).toBe('end');
   expect(visit.snapshot.exchanges).toHaveLength(1);
 });
 
-it('ignores a second submission while the first is loading', async () => {
+test('ignores a second submission while the first is loading', async () => {
   const visit = await startVisit(COUNTER_CODE);
   const submission = { action: '', method: 'POST', fields: [] };
   await Promise.all([
@@ -105,7 +90,7 @@ it('ignores a second submission while the first is loading', async () => {
   expect(visit.snapshot.exchanges).toHaveLength(2);
 });
 
-it('discards a response that arrives after reset', async () => {
+test('discards a response that arrives after reset', async () => {
   const visit = createVisit();
   const navigation = visit.controller.start(COUNTER_CODE);
   visit.controller.reset();
@@ -113,18 +98,18 @@ it('discards a response that arrives after reset', async () => {
   expect(visit.snapshot).toEqual(EMPTY_VISIT);
 });
 
-it('stops a redirect loop at MAX_REDIRECTS', async () => {
+test('stops a redirect loop at MAX_REDIRECTS', async () => {
   const { snapshot } = await startVisit('<?php header("Location: /");');
   expect(snapshot.exchanges).toHaveLength(MAX_REDIRECTS + 1);
 });
 
-it('does not follow a redirect to another host', async () => {
+test('does not follow a redirect to another host', async () => {
   const { snapshot } = await startVisit('<?php header("Location: https://shop.test/pay");');
   expect(snapshot.exchanges).toHaveLength(1);
   expect(snapshot.notice).toContain('https://shop.test/pay is outside your site');
 });
 
-it('reports a warning raised before a redirect', async () => {
+test('reports a warning raised before a redirect', async () => {
   const { snapshot } = await startVisit(
     '<?php if (!$_GET) { $total = $price; header("Location: /?done=1"); }',
   );
@@ -132,7 +117,7 @@ it('reports a warning raised before a redirect', async () => {
   expect(snapshot.result.stderr).toContain('Undefined variable $price');
 });
 
-it('keeps the page when the runner refuses a request', async () => {
+test('keeps the page when the runner refuses a request', async () => {
   const visit = await startVisit(COUNTER_CODE);
   await visit.controller.openAddress(`/${'a'.repeat(40_000)}`);
   expect(visit.snapshot.error.reason).toBe('refused');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { indexCourse } from '../../core/course/courseIndex';
-import { findExample } from '../../core/course/examples';
+import { getExample } from '../../core/course/examples';
 import { buildPack } from '../../scripts/course/buildPack';
 import { formatProblem } from '../../scripts/course/problems';
 import {
@@ -60,7 +60,7 @@ test('an example in a call-out takes the fences that follow it', () => {
       ':::',
     ).replaceAll('\n', '\r\n'),
   });
-  expect(findExample(course, 'greeting/1').example).toMatchObject({
+  expect(getExample(course, 'greeting/1').example).toMatchObject({
     code: '<?php echo 1;',
     stdin: 'Ana\n',
     output: '1',

@@ -1,9 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { checkTargets } from '../../scripts/course/check/checkTargets';
 import { formatProblem } from '../../scripts/course/problems';
-import { createNodeRunner } from '../../scripts/php/nodeRunner';
+import { runner } from '../support/phpRunner';
 import {
   blankExercise,
   choiceExercise,
@@ -15,12 +15,6 @@ import {
   LESSON_FILE,
   writeCourse,
 } from './courseFixture';
-
-let runner;
-beforeAll(async () => {
-  runner = await createNodeRunner();
-});
-afterAll(() => runner.close());
 
 async function getReport(courseDirectory, options = {}) {
   const report = await checkTargets(runner, { courseDirectory, targets: ['greeting'], ...options });

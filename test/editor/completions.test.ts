@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getCompletions } from '../../core/editor/completions';
 
 /** `|` marks the caret. */
@@ -9,7 +9,7 @@ function getTexts(source, context = 'code') {
 }
 
 describe('getCompletions', () => {
-  it.each([
+  test.each([
     ['a keyword', '<?php fore|', 'foreach'],
     ['a built-in function', '<?php strl|', 'strlen'],
     ['a constant typed in lower case', '<?php php_e|', 'PHP_EOL'],
@@ -25,7 +25,7 @@ describe('getCompletions', () => {
     expect(getTexts(source)[0]).toBe(expected);
   });
 
-  it('lists each variable once, the most recently used first', () => {
+  test('lists each variable once, the most recently used first', () => {
     expect(getTexts('<?php $a = 1; $b = 2; $c = $a; echo $|').slice(0, 4)).toEqual([
       '$a',
       '$c',
@@ -34,15 +34,15 @@ describe('getCompletions', () => {
     ]);
   });
 
-  it('does not offer a word that is already complete', () => {
+  test('does not offer a word that is already complete', () => {
     expect(getTexts('<?php $total = 1; echo $total|')).toEqual([]);
   });
 
-  it('offers variables inside a string', () => {
+  test('offers variables inside a string', () => {
     expect(getTexts('<?php $name = 1; echo "Hi $n|";', 'string')).toEqual(['$name']);
   });
 
-  it.each([
+  test.each([
     ['a word in a string', '<?php echo "str|";', 'string'],
     ['a comment', '<?php // str|', 'text'],
     ['the opening tag', '<?ph|', 'code'],

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { EditorController, FLUSH_TIMEOUT_MS } from '../../src/components/editor/editorController';
 
 /** Connects a frame and returns the list that collects its requests. */
@@ -22,7 +22,7 @@ function createEditor(code = '<?php') {
 afterEach(() => vi.useRealTimers());
 
 describe('EditorController', () => {
-  it('reads a keystroke whose event was still in transit', async () => {
+  test('reads a keystroke whose event was still in transit', async () => {
     const editor = createEditor();
     const requests = connectFrame(editor);
     const code = editor.readCode();
@@ -31,7 +31,7 @@ describe('EditorController', () => {
     expect(await code).toBe('<?php echo 1;');
   });
 
-  it('reads the last known text from a page that does not answer', async () => {
+  test('reads the last known text from a page that does not answer', async () => {
     vi.useFakeTimers();
     const editor = createEditor();
     connectFrame(editor);
@@ -40,11 +40,11 @@ describe('EditorController', () => {
     expect(await code).toBe('<?php');
   });
 
-  it('reads the initial text before the page has loaded', async () => {
+  test('reads the initial text before the page has loaded', async () => {
     expect(await createEditor().readCode()).toBe('<?php');
   });
 
-  it('reopens the typed text in the frame that replaces a crashed one', () => {
+  test('reopens the typed text in the frame that replaces a crashed one', () => {
     const editor = createEditor();
     connectFrame(editor);
     deliverEvent(editor, { type: 'changed', code: '<?php echo 2;' });
@@ -52,7 +52,7 @@ describe('EditorController', () => {
     expect(connectFrame(editor)).toContainEqual({ type: 'open', code: '<?php echo 2;' });
   });
 
-  it('sends nothing back to the page while the learner types', () => {
+  test('sends nothing back to the page while the learner types', () => {
     const editor = createEditor();
     const requests = connectFrame(editor);
     const requestCount = requests.length;
@@ -60,7 +60,7 @@ describe('EditorController', () => {
     expect(requests).toHaveLength(requestCount);
   });
 
-  it('drops a byte-order mark and carriage returns', async () => {
+  test('drops a byte-order mark and carriage returns', async () => {
     expect(await createEditor('\uFEFF<?php\r\necho 1;\r').readCode()).toBe('<?php\necho 1;\n');
   });
 });

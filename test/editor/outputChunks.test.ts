@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MAX_CHUNK_LENGTH, MAX_CHUNK_LINES, splitIntoChunks } from '../../core/editor/outputChunks';
 
 describe('splitIntoChunks', () => {
-  it('returns no chunk for no output', () => {
+  test('returns no chunk for no output', () => {
     expect(splitIntoChunks('')).toEqual([]);
   });
 
-  it('keeps every line, blank ones included', () => {
+  test('keeps every line, blank ones included', () => {
     const lineLists = fc.array(fc.string({ maxLength: 120, size: 'max' }), {
       minLength: 1,
       maxLength: 200,
@@ -22,18 +22,18 @@ describe('splitIntoChunks', () => {
     );
   });
 
-  it('groups 30,000 short lines by the line limit', () => {
+  test('groups 30,000 short lines by the line limit', () => {
     expect(splitIntoChunks('x\n'.repeat(30_000))).toHaveLength(30_000 / MAX_CHUNK_LINES);
   });
 
-  it('splits one 64 KB line by the length limit', () => {
+  test('splits one 64 KB line by the length limit', () => {
     const line = 'abcd'.repeat(16_384);
     const chunks = splitIntoChunks(line);
     expect(chunks.join('')).toBe(line);
     expect(Math.max(...chunks.map(chunk => chunk.length))).toBe(MAX_CHUNK_LENGTH);
   });
 
-  it('never splits a surrogate pair', () => {
+  test('never splits a surrogate pair', () => {
     const chunks = splitIntoChunks(`a${'🐘'.repeat(5000)}`);
     expect(chunks.map(chunk => chunk.isWellFormed())).toEqual([true, true, true]);
   });

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { findBrokenRules } from '../../core/grading/constructRules';
+import { findViolatedRules } from '../../core/grading/constructRules';
 
 function containsConstruct(pattern, code) {
   const required = [{ patterns: [pattern], message: 'Use it.' }];
-  return findBrokenRules({ required, forbidden: [] }, code).length === 0;
+  return findViolatedRules({ required, forbidden: [] }, code).length === 0;
 }
 
 test.each([
@@ -31,5 +31,5 @@ test.each([
 
 test('any one pattern breaks a forbidden rule', () => {
   const forbidden = [{ patterns: ['==', '!='], message: 'Compare strictly.' }];
-  expect(findBrokenRules({ required: [], forbidden }, '<?php $a != 1;')).toEqual(forbidden);
+  expect(findViolatedRules({ required: [], forbidden }, '<?php $a != 1;')).toEqual(forbidden);
 });

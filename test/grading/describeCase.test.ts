@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeCase } from '../../core/grading/describeCase';
-import { buildCase, buildStep } from './questionBuilders';
+import { buildCase, buildStep } from '../support/questionBuilders';
 
 test('a script case lists its inputs in the order of their effect', () => {
   const testCase = buildCase({

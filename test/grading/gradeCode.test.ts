@@ -1,13 +1,7 @@
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { gradeCode } from '../../core/grading/gradeCode';
-import { createNodeRunner } from '../../scripts/php/nodeRunner';
-import { buildCase, buildQuestion, buildStep } from './questionBuilders';
-
-let runner;
-beforeAll(async () => {
-  runner = await createNodeRunner();
-});
-afterAll(() => runner.close());
+import { runner } from '../support/phpRunner';
+import { buildCase, buildQuestion, buildStep } from '../support/questionBuilders';
 
 async function gradeOneCase(code, caseFields, questionFields = {}) {
   const question = buildQuestion(questionFields);
@@ -96,7 +90,7 @@ describe('a whole grade', () => {
     ]);
   });
 
-  test('fails on a broken rule although every case passes', async () => {
+  test('fails on a violated rule although every case passes', async () => {
     const question = buildQuestion({ required: [{ patterns: ['trim'], message: 'Use trim.' }] });
     const grade = await gradeCode(runner, question, testCases, '<?php echo fgets(STDIN);');
     expect(grade).toMatchObject({ passed: false, ruleMessages: ['Use trim.'] });

@@ -16,7 +16,7 @@ test.each([
   { headersAbsent: ['location'] },
   { bodyContains: ['<ul><li>Green tea</li>'] },
   { bodyOmits: ['Greentea'] },
-])('the page meets %j', expected => {
+])('the page matches %j', expected => {
   expect(findResponseMismatch(expected, page)).toBeNull();
 });
 
@@ -32,7 +32,7 @@ test.each([
   [{ bodyOmits: ['<li>'] }, 'The response should not include “<li>”.'],
   [{ body: '' }, 'Your code should print nothing here.'],
   [{ json: null }, 'The response is not valid JSON.'],
-])('the page misses %j', (expected, message) => {
+])('the page does not match %j', (expected, message) => {
   expect(findResponseMismatch(expected, page)).toBe(message);
 });
 

@@ -2,13 +2,11 @@ import { describe, expect, test } from 'vitest';
 import { gradeCase } from '../../core/grading/gradeCode';
 import { describeMissingReturn } from '../../core/grading/missingReturn';
 import { describeOverwrittenPreset } from '../../core/grading/overwrittenPreset';
-import { setUpPhp } from '../support/helpFixtures';
-import { buildCase, buildQuestion } from './questionBuilders';
-
-const php = setUpPhp();
+import { runner } from '../support/phpRunner';
+import { buildCase, buildQuestion } from '../support/questionBuilders';
 
 function gradeScript(code, caseFields) {
-  return gradeCase(php, buildQuestion(), buildCase(caseFields), `<?php\n${code}`);
+  return gradeCase(runner, buildQuestion(), buildCase(caseFields), `<?php\n${code}`);
 }
 
 describe('an overwritten preset variable', () => {

@@ -1,25 +1,23 @@
-import { describe, expect, it } from 'vitest';
-import { setUpPhp } from '../support/helpFixtures';
-
-const php = setUpPhp();
+import { describe, expect, test } from 'vitest';
+import { getHelp } from '../support/helpFixtures';
 
 describe('names from setupCode', () => {
   const setupCode = 'const POSTAGE = 4; $firstName = "Ana"; $locker = 12;';
 
-  it.each([
+  test.each([
     ['echo $firstname;', 'Did you mean `$firstName`?'],
     ['echo locker;', 'Write `$locker`'],
     ['echo $POSTAGE;', 'Write `POSTAGE`'],
     ['echo POSTGE;', 'Did you mean `POSTAGE`?'],
     ['function getLocker() { return $locker; } getLocker();', 'its own scope'],
   ])('explains %j', async (code, expectedText) => {
-    const help = await php.getHelp(`<?php\n${code}`, { setupCode });
+    const help = await getHelp(`<?php\n${code}`, { setupCode });
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining(expectedText) });
   });
 });
 
 describe('diagnostics raised by testCode', () => {
-  it.each([
+  test.each([
     [
       'function weigh($grams) {}',
       'weigh(1, unit: "g");',
@@ -36,11 +34,11 @@ describe('diagnostics raised by testCode', () => {
     ['$book = null;', 'echo $book->year;', null, 'Your result is not what the task describes'],
     ['class Between {}', 'new Between()(15);', 2, 'This object cannot be called like a function'],
   ])('explains %j tested by %j', async (code, testCode, line, title) => {
-    expect(await php.getHelp(`<?php\n${code}`, { testCode })).toMatchObject({ line, title });
+    expect(await getHelp(`<?php\n${code}`, { testCode })).toMatchObject({ line, title });
   });
 
-  it('asks for a column that the test reads through a workspace file', async () => {
-    const help = await php.getHelp('<?php\nrequire "db.php";', {
+  test('asks for a column that the test reads through a workspace file', async () => {
+    const help = await getHelp('<?php\nrequire "db.php";', {
       workspace: {
         files: {
           'db.php': '<?php function runQuery($sql) { new PDO("sqlite::memory:")->query($sql); }',

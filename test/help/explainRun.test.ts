@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { explainRun } from '../../core/help/explainRun';
-import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
+import { getHelp, readHelpFixtures } from '../support/helpFixtures';
 import { findParseErrors } from '../support/phpMutations';
+import { runner } from '../support/phpRunner';
 
-const php = setUpPhp();
 const TIMED_OUT = {
   stdout: '',
   stderr: '',
@@ -15,12 +15,12 @@ const TIMED_OUT = {
   outputCapped: false,
 };
 
-describe('sound code', () => {
-  it.each(readHelpFixtures('programs'))('$name gets no help', async ({ text }) => {
-    expect(await php.getHelp(text)).toBeNull();
+describe('valid code', () => {
+  test.each(readHelpFixtures('programs'))('$name gets no help', async ({ text }) => {
+    expect(await getHelp(text)).toBeNull();
   });
 
-  it.each([
+  test.each([
     '',
     'Just some text, for $5.',
     '<h1>Ana’s “shop”</h1>\n<script>\nalert("Hi");\n</script>',
@@ -30,12 +30,12 @@ describe('sound code', () => {
     '<?php fwrite(STDERR, "Fatal error: no such order\\n"); exit(1);',
     '<?php try { intdiv(1, 0); } catch (Error $error) { error_log((string) $error); }',
   ])('%j gets no help', async code => {
-    expect(await php.getHelp(code)).toBeNull();
+    expect(await getHelp(code)).toBeNull();
   });
 });
 
 describe('opening tags', () => {
-  it.each([
+  test.each([
     ['<p>Hi</p>\n<? echo 1; ?>', 2, 'short opening tag'],
     ['<? php\necho 1;', 1, 'not quite right'],
     ['<php\necho 1;', 1, 'not quite right'],
@@ -44,93 +44,93 @@ describe('opening tags', () => {
     ['// Greets the visitor\necho "Hi";', 1, 'is missing'],
     ['<?php echo 1; ?>\necho 2;', 2, 'is missing'],
   ])('explains %j', async (code, line, title) => {
-    expect(await php.getHelp(code)).toMatchObject({ line, title: expect.stringContaining(title) });
+    expect(await getHelp(code)).toMatchObject({ line, title: expect.stringContaining(title) });
   });
 });
 
 describe('the choice of diagnostic', () => {
-  it('explains the first warning, not the error that follows from it', async () => {
-    expect((await php.getHelp('<?php\n$list = $items;\necho count($list);')).line).toBe(2);
+  test('explains the first warning, not the error that follows from it', async () => {
+    expect((await getHelp('<?php\n$list = $items;\necho count($list);')).line).toBe(2);
   });
 
-  it('explains a fatal error before an earlier deprecation', async () => {
-    expect((await php.getHelp('<?php\ntrim(null);\necho 1 / 0;')).line).toBe(3);
+  test('explains a fatal error before an earlier deprecation', async () => {
+    expect((await getHelp('<?php\ntrim(null);\necho 1 / 0;')).line).toBe(3);
   });
 
-  it('explains the last exception of a chain', async () => {
+  test('explains the last exception of a chain', async () => {
     const code = `<?php
       try { intdiv(1, 0); } catch (Error $error) {
         throw new LogicException("No total", 0, $error);
       }`;
-    expect(await php.getHelp(code)).toMatchObject({
+    expect(await getHelp(code)).toMatchObject({
       line: 3,
       title: 'Nothing caught this LogicException',
     });
   });
 
-  it('finds a warning after unterminated output on stderr', async () => {
-    expect((await php.getHelp('<?php fwrite(STDERR, "Loading");\necho $total;')).line).toBe(2);
+  test('finds a warning after unterminated output on stderr', async () => {
+    expect((await getHelp('<?php fwrite(STDERR, "Loading");\necho $total;')).line).toBe(2);
   });
 
-  it('takes the line from PHP, not from the message of an exception', async () => {
-    const help = await php.getHelp('<?php\nthrow new Exception("Bad row in a.csv on line 9\\n");');
+  test('takes the line from PHP, not from the message of an exception', async () => {
+    const help = await getHelp('<?php\nthrow new Exception("Bad row in a.csv on line 9\\n");');
     expect(help).toMatchObject({ line: 2, text: expect.not.stringContaining('a.csv') });
   });
 });
 
 describe('errors outside index.php', () => {
-  it('marks the line that includes a file with a syntax error, and names the file', async () => {
+  test('marks the line that includes a file with a syntax error, and names the file', async () => {
     const workspace = { files: { 'parts/header.php': '<?php\n\n\n\necho 1\necho 2;' } };
-    const help = await php.getHelp('<?php\nrequire "parts/header.php";', { workspace });
+    const help = await getHelp('<?php\nrequire "parts/header.php";', { workspace });
     expect(help).toMatchObject({
       line: 2,
       text: expect.stringContaining('`parts/header.php`, on line 6'),
     });
   });
 
-  it('marks the call that leads to an error in another file', async () => {
+  test('marks the call that leads to an error in another file', async () => {
     const workspace = { files: { 'maths.php': '<?php function share($n) { return 6 / $n; }' } };
-    const help = await php.getHelp('<?php\nrequire "maths.php";\nshare(0);', { workspace });
+    const help = await getHelp('<?php\nrequire "maths.php";\nshare(0);', { workspace });
     expect(help.line).toBe(3);
   });
 
-  it('marks the second require of a file that declares a function', async () => {
+  test('marks the second require of a file that declares a function', async () => {
     const workspace = { files: { 'prices.php': '<?php function getPrice() {}' } };
-    const help = await php.getHelp('<?php\nrequire "prices.php";\nrequire "prices.php";', {
+    const help = await getHelp('<?php\nrequire "prices.php";\nrequire "prices.php";', {
       workspace,
     });
     expect(help).toMatchObject({ line: 3, title: 'This file is loaded twice' });
   });
 
-  it('does not mark the require for a warning that a later call may have raised', async () => {
+  test('does not mark the require for a warning that a later call may have raised', async () => {
     const workspace = { files: { 'rows.php': '<?php function printRow($row) { echo $row[0]; }' } };
-    const help = await php.getHelp('<?php\nrequire "rows.php";\nprintRow([]);', { workspace });
+    const help = await getHelp('<?php\nrequire "rows.php";\nprintRow([]);', { workspace });
     expect(help.line).toBeNull();
   });
 
-  it('marks a misspelt declaration that a test case calls by its right name', async () => {
-    const help = await php.getHelp('<?php\nfunction adTax() {}', { testCode: 'addTax();' });
+  test('marks a misspelt declaration that a test case calls by its right name', async () => {
+    const help = await getHelp('<?php\nfunction adTax() {}', { testCode: 'addTax();' });
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining('Rename `adTax`') });
   });
 
-  it('marks a variable that a test case reads as a constant', async () => {
-    const help = await php.getHelp('<?php\n$NIGHT = 18;', { testCode: 'echo NIGHT;' });
+  test('marks a variable that a test case reads as a constant', async () => {
+    const help = await getHelp('<?php\n$NIGHT = 18;', { testCode: 'echo NIGHT;' });
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining('`const NIGHT =`') });
   });
 
-  it('marks a misspelt constant that a test case reads by its right name', async () => {
-    const help = await php.getHelp('<?php\nconst NIHGT = 18;', { testCode: 'echo NIGHT;' });
+  test('marks a misspelt constant that a test case reads by its right name', async () => {
+    const help = await getHelp('<?php\nconst NIHGT = 18;', { testCode: 'echo NIGHT;' });
     expect(help).toMatchObject({ line: 2, text: expect.stringContaining('Rename `NIHGT`') });
   });
 
-  it('marks no line when a test case calls a function that is not there', async () => {
-    const help = await php.getHelp('<?php\necho 1;', { testCode: 'addTax();' });
+  test('marks no line when a test case calls a function that is not there', async () => {
+    const help = await getHelp('<?php\necho 1;', { testCode: 'addTax();' });
     expect(help).toMatchObject({ line: null, text: expect.stringContaining('test case') });
   });
 });
 
 describe('timeouts', () => {
-  it.each([
+  test.each([
     ['<?php\nwhile (true) {}', 2, 'never ends'],
     ['<?php\n$i = 0;\nwhile ($i < 3); {\n$i++;\n}', 3, 'The `;`'],
     ['<?php\nwhile ($i < 3) { $i++; }\ndo {\n$j++;\n} while ($i < 9);', 5, 'never ends'],
@@ -150,29 +150,29 @@ describe('timeouts', () => {
 });
 
 describe('explainRun', () => {
-  it('offers a repair that runs', async () => {
-    const { repairedCode } = await php.getHelp('<?php\n$i\u00a0= 3;\n$i—;\necho “It’s $i";');
-    expect(await php.run(repairedCode)).toMatchObject({ stdout: 'It’s 2', stderr: '' });
+  test('offers a repair that runs', async () => {
+    const { repairedCode } = await getHelp('<?php\n$i\u00a0= 3;\n$i—;\necho “It’s $i";');
+    expect(await runner.run(repairedCode)).toMatchObject({ stdout: 'It’s 2', stderr: '' });
   });
 
-  it('explains STDIN in a web request', async () => {
+  test('explains STDIN in a web request', async () => {
     const code = '<?php echo fgets(STDIN);';
-    const { result } = await php.request(code, { method: 'GET', path: '/' });
+    const { result } = await runner.request(code, { method: 'GET', path: '/' });
     expect(explainRun(code, result).title).toBe('A web page has no STDIN');
   });
 
-  it.each(['<?php\n$a = 1\necho $a;', '<?php\n\necho “Hi”;\n', 'echo 1;\necho 2;'])(
+  test.each(['<?php\n$a = 1\necho $a;', '<?php\n\necho “Hi”;\n', 'echo 1;\necho 2;'])(
     'gives the same help for %j with CRLF and a byte-order mark',
     async code => {
       const pastedCode = `\ufeff${code.replaceAll('\n', '\r\n')}`;
-      expect(await php.getHelp(pastedCode)).toEqual(await php.getHelp(code));
+      expect(await getHelp(pastedCode)).toEqual(await getHelp(code));
     },
   );
 
-  it.each(['a`b', '`` **bold** [link](x) `', '<b>{name}</b> $&'])(
+  test.each(['a`b', '`` **bold** [link](x) `', '<b>{name}</b> $&'])(
     'keeps the key %j as text in the Markdown',
     async key => {
-      const { text } = await php.getHelp(`<?php $list = []; echo $list['${key}'];`);
+      const { text } = await getHelp(`<?php $list = []; echo $list['${key}'];`);
       const [{ children }] = new MarkdownIt({ html: true }).parseInline(text, {});
       expect(children.filter(({ type }) => type !== 'text').map(({ content }) => content)).toEqual([
         'print_r()',
@@ -181,7 +181,7 @@ describe('explainRun', () => {
     },
   );
 
-  it('marks an existing line for any code that PHP cannot parse', async () => {
+  test('marks an existing line for any code that PHP cannot parse', async () => {
     const fragments = [
       'echo ',
       'if ',
@@ -197,7 +197,7 @@ describe('explainRun', () => {
       .array(fc.constantFrom(...fragments), { maxLength: 20, size: 'max' })
       .map(parts => ({ code: `<?php ${parts.join('')}` }));
     const rejected = await findParseErrors(
-      php,
+      runner,
       fc.sample(codeArbitrary, { seed: 1, numRuns: 600 }),
     );
     expect(rejected.length).toBeGreaterThan(400);

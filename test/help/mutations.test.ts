@@ -1,14 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { explainRun } from '../../core/help/explainRun';
-import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
+import { readHelpFixtures } from '../support/helpFixtures';
 import { findParseErrors, listMutations, MUTATION_KINDS } from '../support/phpMutations';
+import { runner } from '../support/phpRunner';
 
-const php = setUpPhp();
-
-describe('a sound program with one character deleted', () => {
-  it.each(MUTATION_KINDS)('has the line of a missing %s marked 95 times in 100', async kind => {
+describe('a valid program with one character deleted', () => {
+  test.each(MUTATION_KINDS)('has the line of a missing %s marked 95 times in 100', async kind => {
     const mutations = readHelpFixtures('programs').flatMap(({ text }) => listMutations(text, kind));
-    const rejected = await findParseErrors(php, mutations);
+    const rejected = await findParseErrors(runner, mutations);
     const marked = rejected.filter(({ code, result, expectedLines }) =>
       expectedLines.includes(explainRun(code, result).line),
     );

@@ -1,15 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
 import { explainRun } from '../../core/help/explainRun';
 import { LESSON_IDS } from '../../core/help/lessonIds';
 import { GENERAL_RULES } from '../../core/help/rules/general';
 import samples from '../fixtures/help/samples.json';
-import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
+import { getHelp, readHelpFixtures } from '../support/helpFixtures';
 import { findParseErrors } from '../support/phpMutations';
-
-const php = setUpPhp();
+import { runner } from '../support/phpRunner';
 
 /** The samples whose line to fix is not the line that PHP reports. */
 const LINES_TO_FIX = {
@@ -24,8 +23,8 @@ const LINES_TO_FIX = {
 };
 
 describe('sample mistakes', () => {
-  it.each(samples)('$id gets specific help on the line to fix', async ({ id, code, line }) => {
-    const help = await php.getHelp(code);
+  test.each(samples)('$id gets specific help on the line to fix', async ({ id, code, line }) => {
+    const help = await getHelp(code);
     expect(help.line).toBe(LINES_TO_FIX[id] ?? line);
     expect(GENERAL_RULES.map(rule => rule.title)).not.toContain(help.title);
   });
@@ -36,18 +35,18 @@ describe.each(readHelpFixtures('mistakes'))('mistakes in $name', ({ text }) => {
   let parseErrors;
   // One run reports all the parse errors, which saves starting an interpreter for each.
   beforeAll(async () => {
-    parseErrors = await findParseErrors(php, mistakes);
+    parseErrors = await findParseErrors(runner, mistakes);
   });
 
-  it.each(mistakes)('%#: $expectedText', async ({ code, expectedLine, expectedText }) => {
+  test.each(mistakes)('%#: $expectedText', async ({ code, expectedLine, expectedText }) => {
     const parseError = parseErrors.find(program => program.code === code);
-    const help = explainRun(code, parseError?.result ?? (await php.run(code)));
+    const help = explainRun(code, parseError?.result ?? (await runner.run(code)));
     expect(`${help.title} ${help.text}`).toContain(expectedText);
     expect(help.line).toBe(expectedLine);
   });
 });
 
-it('links only to lessons of the course', () => {
+test('links only to lessons of the course', () => {
   const paths = readdirSync(join(__dirname, '../../course'), { recursive: true });
   const directoryIds = paths.map(path => basename(path).replace(/^\d+-/, ''));
   expect(LESSON_IDS.filter(id => !directoryIds.includes(id))).toEqual([]);

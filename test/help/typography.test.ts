@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { repairTypography } from '../../core/help/typography';
 
 describe('repairTypography', () => {
-  it.each([
+  test.each([
     ['echo “Hello”;', 'echo "Hello";'],
     ['echo ‘Hello’;', "echo 'Hello';"],
     ['echo „Hallo“;', 'echo "Hallo";'],
@@ -38,11 +38,11 @@ describe('repairTypography', () => {
     expect(repairTypography(`<?php\n${code}`)).toBe(`<?php\n${expected}`);
   });
 
-  it('repairs a no-break space after the opening tag', () => {
+  test('repairs a no-break space after the opening tag', () => {
     expect(repairTypography('<?php\u00a0echo\u00a0“Hi”;')).toBe('<?php echo "Hi";');
   });
 
-  it.each([
+  test.each([
     '<?php echo "She said “hi” — it’s\u00a0fine";',
     `<?php echo str_replace(['“', '”', "’"], '"', $text);`,
     '<?php echo "A 5”;\nscreen";',

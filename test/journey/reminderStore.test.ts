@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 const getProblem = () => app.useReminderStore.getState().problem;
 
-test('a synced time does not ring on a device where it was not allowed', async () => {
+test('a synced time is not scheduled on a device where it was not allowed', async () => {
   app.setReminderTime('07:30');
   await app.reconcileReminder(reminders);
   expect(reminders.scheduledTime).toBeNull();
@@ -30,7 +30,7 @@ test('enabling uses the synced time', async () => {
   expect(reminders.scheduledTime).toBe('07:30');
 });
 
-test('a time that arrives after the reminder was removed does not ring', async () => {
+test('a time that arrives after the reminder was removed is not scheduled', async () => {
   await app.enableReminder(reminders);
   app.setReminderTime(null);
   await app.reconcileReminder(reminders);
@@ -47,7 +47,7 @@ test('dismissing a denial leaves the time of other devices alone', async () => {
   expect(app.getState().profile.reminderTime).toBe('07:30');
 });
 
-test('a denial outlasts the return to the foreground that follows the prompt', async () => {
+test('a denial persists through the return to the foreground that follows the prompt', async () => {
   reminders.isPermitted = false;
   await app.enableReminder(reminders);
   await app.reconcileReminder(reminders);

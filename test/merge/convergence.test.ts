@@ -32,11 +32,11 @@ const stepsArbitrary = fc.array(
   { maxLength: 80, size: 'max' },
 );
 
-function assertAfterSettling(checkSimulation) {
+function assertAfterFinalSync(checkSimulation) {
   const property = fc.property(stepsArbitrary, steps => {
     const simulation = new Simulation();
     steps.forEach(step => simulation.runStep(step));
-    simulation.settle();
+    simulation.syncAllDevices();
     checkSimulation(simulation);
   });
   fc.assert(property, PROPERTY_OPTIONS);
@@ -53,21 +53,21 @@ function listAchievements({ devices }) {
 }
 
 test('devices with skewed clocks converge despite lost, repeated and late messages', () => {
-  assertAfterSettling(({ account, devices }) => {
+  assertAfterFinalSync(({ account, devices }) => {
     const expected = new Map(Object.entries(account.rows).map(([key, row]) => [key, row.record]));
     devices.forEach(device => expect(device.store).toEqual(expected));
   });
 });
 
 test('every text survives until a learner replaces or deletes it, edits during a push included', () => {
-  assertAfterSettling(({ devices, expectedCodes }) => {
+  assertAfterFinalSync(({ devices, expectedCodes }) => {
     const codes = getLiveSnippets(devices[0].store.values()).map(snippet => snippet.code);
     expect(codes).toEqual(expect.arrayContaining([...expectedCodes]));
   });
 });
 
 test('a deleted snippet stays deleted', () => {
-  assertAfterSettling(({ devices, deletedIds }) => {
+  assertAfterFinalSync(({ devices, deletedIds }) => {
     const snippets = getLiveSnippets(devices[0].store.values());
     expect(snippets.filter(snippet => deletedIds.has(snippet.id))).toEqual([]);
   });

@@ -108,7 +108,7 @@ export class Simulation {
   }
 
   /** Delivers the late messages, then lets every device send its changes and receive the others'. */
-  settle() {
+  syncAllDevices() {
     deliverAll(this.messages);
     [...this.devices, ...this.devices].forEach(device => this.syncDevice(device));
   }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   PHP_CLASSES,
   PHP_CONSTANTS,
@@ -6,9 +6,7 @@ import {
   PHP_SUPERGLOBALS,
 } from '../../core/php/builtinNames';
 import { PHP_CLASS_MEMBERS } from '../../core/php/classMembers';
-import { setUpPhp } from '../support/helpFixtures';
-
-const php = setUpPhp();
+import { runner } from '../support/phpRunner';
 
 function listMembers(kind) {
   return [...PHP_CLASS_MEMBERS].flatMap(([className, members]) =>
@@ -28,22 +26,22 @@ describe.each([
     'eval("{$name}[0] = 1; return (function () { return isset({$name}[0]); })();")',
   ],
 ])('built-in %s', (_, names, existsExpression) => {
-  it('all exist in the interpreter', async () => {
+  test('all exist in the interpreter', async () => {
     const printMissingNames = `<?php
       foreach (json_decode(fgets(STDIN)) as $name) {
           if (!(${existsExpression})) echo "$name ";
       }`;
-    const result = await php.run(printMissingNames, { stdin: JSON.stringify(names) });
+    const result = await runner.run(printMissingNames, { stdin: JSON.stringify(names) });
     expect(result).toMatchObject({ stdout: '', stderr: '', exitOk: true });
   });
 
-  it('are listed once each', () => {
+  test('are listed once each', () => {
     expect(names).toEqual([...new Set(names)]);
   });
 });
 
-it('getallheaders exists in a web request', async () => {
+test('getallheaders exists in a web request', async () => {
   const code = '<?php var_export(function_exists("getallheaders"));';
-  const { response } = await php.request(code, { method: 'GET', path: '/' });
+  const { response } = await runner.request(code, { method: 'GET', path: '/' });
   expect(response.body).toBe('true');
 });

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { tokenizePhp } from '../../core/php/tokenize';
-import { readHelpFixtures, setUpPhp } from '../support/helpFixtures';
-
-const php = setUpPhp();
+import { readHelpFixtures } from '../support/helpFixtures';
+import { runner } from '../support/phpRunner';
 
 function describeTokens(code) {
   return tokenizePhp(code, { startInPhp: true })
@@ -43,8 +42,8 @@ function labelCharacters(kind, text, line) {
 }
 
 describe('tokenizePhp', () => {
-  it.each(readHelpFixtures('programs'))('agrees with PHP on $name', async ({ text: code }) => {
-    const { stdout } = await php.run(PRINT_PHP_TOKENS, { stdin: code });
+  test.each(readHelpFixtures('programs'))('agrees with PHP on $name', async ({ text: code }) => {
+    const { stdout } = await runner.run(PRINT_PHP_TOKENS, { stdin: code });
     const expected = JSON.parse(stdout).flatMap(([name, text, line]) =>
       labelCharacters(KINDS_BY_PHP_TOKEN[name], text, line),
     );
@@ -54,7 +53,7 @@ describe('tokenizePhp', () => {
     );
   });
 
-  it('covers any input with consecutive tokens', () => {
+  test('covers any input with consecutive tokens', () => {
     const fragments = [
       '<?php ',
       '?>',
@@ -79,34 +78,34 @@ describe('tokenizePhp', () => {
     );
   });
 
-  it.each(['|>', '?->', '??=', '<=>', '===', '...', '**=', '#['])(
+  test.each(['|>', '?->', '??=', '<=>', '===', '...', '**=', '#['])(
     'reads %s as one operator',
     text => {
       expect(describeTokens(text)).toEqual([`operator ${text}`]);
     },
   );
 
-  it('reads a keyword in any case', () => {
+  test('reads a keyword in any case', () => {
     expect(describeTokens('ECHO total')).toEqual(['keyword ECHO', 'name total']);
   });
 
-  it('reads a reserved word after an arrow as a name', () => {
+  test('reads a reserved word after an arrow as a name', () => {
     expect(describeTokens('$a->list').at(-1)).toBe('name list');
   });
 
-  it('gives a variable in double quotes its own token', () => {
+  test('gives a variable in double quotes its own token', () => {
     expect(describeTokens('"Hi $name!"')).toEqual(['string "Hi ', 'variable $name', 'string !"']);
   });
 
-  it('runs an unterminated string to the end', () => {
+  test('runs an unterminated string to the end', () => {
     expect(describeTokens("'tea;\necho 1;")).toEqual(["string 'tea;\necho 1;"]);
   });
 
-  it('counts CRLF as one line break', () => {
+  test('counts CRLF as one line break', () => {
     expect(tokenizePhp('<?php\r\n// a\r\n$a').at(-1).line).toBe(3);
   });
 
-  it('reads an XML declaration as HTML', () => {
+  test('reads an XML declaration as HTML', () => {
     expect(tokenizePhp('<?xml version="1.0"?>').map(token => token.kind)).toEqual(['html']);
   });
 });

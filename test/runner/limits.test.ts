@@ -4,12 +4,13 @@ import {
   MAX_OUTPUT_BYTES,
   MAX_STDIN_CHARACTERS,
 } from '../../core/runner/limits';
+import { runner } from '../support/phpRunner';
 import {
   assertSandboxCase,
   attemptLoopbackConnections,
   sandboxCases,
 } from '../support/sandboxCases';
-import { runner, runPhp } from './sharedRunner';
+import { runPhp } from './runnerCalls';
 
 test.each(sandboxCases)('$id', sandboxCase => assertSandboxCase(expect, runner, sandboxCase));
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { getBodies, runPhp } from './sharedRunner';
+import { getBodies, runPhp } from './runnerCalls';
 
 const API = 'https://api.trunkline.test';
 const TOKEN_HEADER = 'Authorization: Bearer practice-token';

@@ -4,7 +4,8 @@ import {
   MAX_UPLOAD_BYTES,
   MAX_VISIT_BYTES,
 } from '../../core/runner/limits';
-import { getBodies, runner, sendRequests } from './sharedRunner';
+import { runner } from '../support/phpRunner';
+import { getBodies, sendRequests } from './runnerCalls';
 
 afterEach(() => vi.useRealTimers());
 

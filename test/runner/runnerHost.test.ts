@@ -96,7 +96,7 @@ test('ignores a late reply from a replaced frame', async () => {
   expect(await job).toBe('ok');
 });
 
-test('fails only the running job when the WebView dies', async () => {
+test('fails only the running job when the WebView crashes', async () => {
   startPage();
   const jobs = [submitJob(), submitJob()];
   host.handleCrash(state.frameKey);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { runner, runPhp } from './sharedRunner';
+import { runner } from '../support/phpRunner';
+import { runPhp } from './runnerCalls';
 
 test('reports a warning without a prefix or directory', async () => {
   expect((await runPhp('\necho $a;')).stderr).toBe(

@@ -31,24 +31,24 @@ function dropServerConnections() {
 }
 
 test('a server killed during a push keeps exactly what it acknowledged', async () => {
-  const survivor = await startServer();
-  const serverProcess = await startProcess(survivor.inbox.url);
-  const { token } = await survivor.signUp();
+  const otherServer = await startServer();
+  const serverProcess = await startProcess(otherServer.inbox.url);
+  const { token } = await otherServer.signUp();
   const push = await startPausedPush(serverProcess.backend, token);
 
   await serverProcess.stop('SIGKILL');
   await push.resume();
 
   expect(await push.outcome).toBe('offline');
-  expect(await survivor.pullAll(token)).toEqual(ACKNOWLEDGED);
-  await survivor.backend.push(token, IN_FLIGHT);
-  expect(await survivor.pullAll(token)).toEqual([...ACKNOWLEDGED, ...IN_FLIGHT]);
+  expect(await otherServer.pullAll(token)).toEqual(ACKNOWLEDGED);
+  await otherServer.backend.push(token, IN_FLIGHT);
+  expect(await otherServer.pullAll(token)).toEqual([...ACKNOWLEDGED, ...IN_FLIGHT]);
 });
 
 test('SIGTERM lets a push in flight finish, then exits with 0', async () => {
-  const survivor = await startServer();
-  const serverProcess = await startProcess(survivor.inbox.url);
-  const { token } = await survivor.signUp();
+  const otherServer = await startServer();
+  const serverProcess = await startProcess(otherServer.inbox.url);
+  const { token } = await otherServer.signUp();
   const push = await startPausedPush(serverProcess.backend, token);
 
   const exitCode = serverProcess.stop('SIGTERM');

@@ -84,7 +84,7 @@ test('a sign-in code does not delete the account', async () => {
   expect(await getOutcome(server.pullAll(token))).toBe('ok');
 });
 
-test('a failed deletion does not spend the code', async () => {
+test('a failed deletion does not consume the code', async () => {
   const { account } = await server.signUp();
   const fields = await submitEmail(account.email);
   await database.query(`CREATE TABLE blockers (account_id uuid REFERENCES accounts)`);

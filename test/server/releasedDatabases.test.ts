@@ -8,7 +8,7 @@ import { startTestServer } from '../support/testServer';
 const FIXTURES_DIRECTORY = path.join(__dirname, '../fixtures/databases');
 
 test.each(readdirSync(FIXTURES_DIRECTORY))(
-  'a database of release %s migrates and opens whole',
+  'a database of release %s migrates without data loss',
   async release => {
     const readFixture = name => readFileSync(path.join(FIXTURES_DIRECTORY, release, name), 'utf8');
     const expected = JSON.parse(readFixture('expected.json'));

@@ -16,9 +16,12 @@ test('one error names every missing or blank setting', () => {
   );
 });
 
-test('by default the server listens on loopback and trusts no proxy', () => {
-  const { HOST, PORT, TRUST_PROXY } = parseSettings(REQUIRED);
-  expect([HOST, PORT, TRUST_PROXY]).toEqual(['127.0.0.1', 3000, undefined]);
+test('by default the server listens on loopback', () => {
+  expect(parseSettings(REQUIRED)).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+});
+
+test('by default the server trusts no proxy', () => {
+  expect(parseSettings(REQUIRED).TRUST_PROXY).toBeUndefined();
 });
 
 test.each([

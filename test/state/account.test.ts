@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { listLosses } from '../../src/components/account/accountMessages';
 import { BackendError } from '../../src/services/backend/backendError';
+import { getWrongCode } from '../support/backendClient';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { ANA, holdNextReply, launchPhone, launchSignedInPhone } from '../support/phone';
 
@@ -96,7 +97,7 @@ describe('after a 401', () => {
   test('a wrong code for another address erases nothing', async () => {
     const phone = await launchExpiredPhone();
     const request = await phone.server.createSignInRequest(BEN);
-    const code = request.code === '00000000' ? '11111111' : '00000000';
+    const code = getWrongCode(request.code);
     await expect(phone.signIn({ ...request, code })).rejects.toMatchObject({ code: 'wrong_code' });
     expect(getWork(phone)).toEqual(ALL_WORK);
   });
@@ -183,15 +184,30 @@ describe('deletion', () => {
     await expect(phone.signIn(request)).rejects.toMatchObject({ code: 'no_account' });
   });
 
-  test('removes the token, every row, the PDF and the reminder', async () => {
+  test('removes every stored row', async () => {
     const phone = addWork(
       await launchSignedInPhone({ storage: createMemoryStorage({ 'draft:damaged': '?' }) }),
     );
     await phone.deleteAccount();
     expect(getWork(phone)).toEqual(NO_WORK);
     expect((await phone.relaunch()).storage.rows.size).toBe(0);
+  });
+
+  test('removes the token', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.deleteAccount();
     expect(await phone.tokenStore.getToken()).toBeNull();
+  });
+
+  test('removes the PDF', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.deleteAccount();
     expect(phone.documents.deleteAll).toHaveBeenCalled();
+  });
+
+  test('cancels the reminder', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.deleteAccount();
     expect(phone.reminders.cancel).toHaveBeenCalled();
   });
 

@@ -4,15 +4,20 @@ import { launchPhone, launchSignedInPhone } from '../support/phone';
 import { createSmallCourse, UNIT_1_IDS } from '../support/smallCourse';
 
 describe('attempts', () => {
-  test('a double tap pays once', async () => {
+  test('a repeated pass awards XP once', async () => {
     const phone = await launchPhone();
     const outcomes = [1, 2].map(() => phone.recordAttempt('u1-exercise-1', { passed: true }));
     expect(outcomes.map(outcome => outcome.xpEarned)).toEqual([15, 0]);
   });
 
-  test('a failed attempt pays nothing but counts as study', async () => {
+  test('a failed attempt awards no XP', async () => {
     const phone = await launchPhone();
     expect(phone.recordAttempt('u1-exercise-1', { passed: false }).xpEarned).toBe(0);
+  });
+
+  test('a failed attempt adds a study date', async () => {
+    const phone = await launchPhone();
+    phone.recordAttempt('u1-exercise-1', { passed: false });
     expect(phone.getState().profile.studyDates).toHaveLength(1);
   });
 
@@ -29,20 +34,15 @@ describe('attempts', () => {
     });
   });
 
-  test('a new level and a completed unit are each reported once', async () => {
+  test.each([
+    ['newLevel', [null, null, null, 2, null, null]],
+    ['completedUnitId', [null, null, null, null, 'u1', null]],
+  ])('%s is reported once', async (field, expected) => {
     const phone = await launchPhone();
     const outcomes = [...UNIT_1_IDS, 'u1-challenge'].map(itemId =>
       phone.recordAttempt(itemId, { passed: true }),
     );
-    expect(outcomes.map(outcome => outcome.newLevel)).toEqual([null, null, null, 2, null, null]);
-    expect(outcomes.map(outcome => outcome.completedUnitId)).toEqual([
-      null,
-      null,
-      null,
-      null,
-      'u1',
-      null,
-    ]);
+    expect(outcomes.map(outcome => outcome[field])).toEqual(expected);
   });
 
   test('opening an item starts it without counting as study', async () => {

@@ -9,7 +9,7 @@ function useFakeTimeouts() {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
 }
 
-test('the stored state of release 1.0.0 opens whole', async () => {
+test('the stored state of release 1.0.0 loads without data loss', async () => {
   const phone = await launchPhone({ storage: createMemoryStorage(storedRows) });
 
   expect(phone.useStorageStatus.getState().unreadableRowCount).toBe(0);
@@ -49,12 +49,17 @@ describe('saving', () => {
     expect((await phone.relaunch()).getDraft('editor')).toBe('echo');
   });
 
-  test('an emptied draft stays empty, and a cleared one is gone', async () => {
+  test('an emptied draft stays empty', async () => {
     const phone = await launchPhone();
     phone.saveDraft('emptied', '');
+    expect((await phone.relaunch()).useDraftStore.getState().drafts).toEqual({ emptied: '' });
+  });
+
+  test('a cleared draft is removed', async () => {
+    const phone = await launchPhone();
     phone.saveDraft('cleared', 'echo');
     phone.clearDraft('cleared');
-    expect((await phone.relaunch()).useDraftStore.getState().drafts).toEqual({ emptied: '' });
+    expect((await phone.relaunch()).useDraftStore.getState().drafts).toEqual({});
   });
 
   test('an attempt and its unsent mark are written in one call', async () => {
@@ -97,21 +102,24 @@ describe('saving', () => {
 });
 
 describe('an unreadable row', () => {
-  test.each(Object.keys(storedRows))('under %s is quarantined, and the rest opens', async key => {
-    const storage = createMemoryStorage({ ...storedRows, [key]: '{"version":1,"da' });
-    const phone = await launchPhone({ storage });
-    await phone.getRowStore().flushWrites();
+  test.each(Object.keys(storedRows))(
+    'under %s is quarantined, and the other rows load',
+    async key => {
+      const storage = createMemoryStorage({ ...storedRows, [key]: '{"version":1,"da' });
+      const phone = await launchPhone({ storage });
+      await phone.getRowStore().flushWrites();
 
-    expect(phone.useStorageStatus.getState().unreadableRowCount).toBe(1);
-    expect([...storage.rows]).toContainEqual([
-      expect.stringMatching(/^unreadable:/),
-      '{"version":1,"da',
-    ]);
-    expect(phone.getState().hasStarted).toBe(true);
-    expect(Object.keys(phone.getState().progress)).toHaveLength(
-      key.startsWith('progress:') ? 5 : 6,
-    );
-  });
+      expect(phone.useStorageStatus.getState().unreadableRowCount).toBe(1);
+      expect([...storage.rows]).toContainEqual([
+        expect.stringMatching(/^unreadable:/),
+        '{"version":1,"da',
+      ]);
+      expect(phone.getState().hasStarted).toBe(true);
+      expect(Object.keys(phone.getState().progress)).toHaveLength(
+        key.startsWith('progress:') ? 5 : 6,
+      );
+    },
+  );
 
   test.each([
     ['a later format version', '{"version":2,"data":{}}'],

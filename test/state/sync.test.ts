@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 import { addDays } from 'date-fns/addDays';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_PUSH_BYTES } from '../../core/api/limits';
 import { BackendError } from '../../src/services/backend/backendError';
-import { createHttpBackend } from '../../src/services/backend/httpBackend';
 import { ANA, holdNextReply, launchPhone, launchSignedInPhone } from '../support/phone';
+import { createHtmlHandler, startStubBackend } from '../support/stubBackend';
 
 async function getAccountCodes(server) {
   const tablet = await launchSignedInPhone({ server });
@@ -109,27 +107,18 @@ describe('an app closed mid-sync', () => {
   });
 });
 
-const answerWithHtml = status => (_request, response) =>
-  response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Hotel Wi-Fi</h1>');
-
 test.each([
   ['hangs', () => {}, 50, 'timeout'],
-  ['answers 200 with HTML', answerWithHtml(200), undefined, 'malformed_reply'],
-  ['answers 401 with HTML', answerWithHtml(401), undefined, 'malformed_reply'],
-  ['answers 502 with HTML', answerWithHtml(502), undefined, 'unavailable'],
+  ['answers 200 with HTML', createHtmlHandler(200), undefined, 'malformed_reply'],
+  ['answers 401 with HTML', createHtmlHandler(401), undefined, 'malformed_reply'],
+  ['answers 502 with HTML', createHtmlHandler(502), undefined, 'unavailable'],
 ])(
   'a server that %s loses neither the change nor the session',
   async (_name, handleRequest, timeoutMs, code) => {
-    const httpServer = createHttpServer(handleRequest).listen(0, '127.0.0.1');
-    onTestFinished(() => httpServer.close().closeAllConnections());
-    await once(httpServer, 'listening');
     const phone = await launchSignedInPhone();
     phone.addSnippet('Loop', 'kept');
 
-    Object.assign(
-      phone.backend,
-      createHttpBackend(`http://127.0.0.1:${httpServer.address().port}`, timeoutMs),
-    );
+    Object.assign(phone.backend, await startStubBackend(handleRequest, timeoutMs));
     await expect(phone.runSync()).rejects.toMatchObject({ code });
     Object.assign(phone.backend, phone.server.backend);
     await phone.runSync();

@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll } from 'vitest';
 import { explainRun } from '../../core/help/explainRun';
-import { createNodeRunner } from '../../scripts/php/nodeRunner';
+import { runner } from './phpRunner';
 
 /** The files in a subdirectory of test/fixtures/help, as `{name, text}`. */
 export function readHelpFixtures(subdirectory) {
@@ -13,17 +12,7 @@ export function readHelpFixtures(subdirectory) {
   }));
 }
 
-/** Starts real PHP for the current test file. */
-export function setUpPhp() {
-  let runner;
-  beforeAll(async () => {
-    runner = await createNodeRunner({ concurrency: 1 });
-  });
-  afterAll(() => runner.close());
-  return {
-    run: (code, options?) => runner.run(code, options),
-    request: (code, request) => runner.request(code, request),
-    getHelp: async (code, options?) =>
-      explainRun(code, await runner.run(code, options), options?.setupCode),
-  };
+/** Runs `code` on real PHP and returns its error help. */
+export async function getHelp(code, options?) {
+  return explainRun(code, await runner.run(code, options), options?.setupCode);
 }

@@ -1,20 +1,20 @@
 import { parseSource } from '../../core/help/source';
 
-const startOf =
+const selectTokenStarts =
   (...texts) =>
   token =>
     texts.includes(token.text) ? [token.start] : [];
 
-/** For each kind of slip, the offsets in a token of the characters to delete. */
+/** For each kind of mutation, the offsets in a token of the characters to delete. */
 const DELETIONS = {
-  semicolon: startOf(';'),
-  comma: startOf(','),
-  dot: startOf('.'),
+  semicolon: selectTokenStarts(';'),
+  comma: selectTokenStarts(','),
+  dot: selectTokenStarts('.'),
   dollar: token => (token.kind === 'variable' ? [token.start] : []),
   quote: token =>
     /^["']/.test(token.text) ? [token.start, token.start + token.text.length - 1] : [],
-  bracket: startOf('(', ')', '[', ']'),
-  brace: startOf('{', '}'),
+  bracket: selectTokenStarts('(', ')', '[', ']'),
+  brace: selectTokenStarts('{', '}'),
 };
 
 export const MUTATION_KINDS = Object.keys(DELETIONS);
@@ -25,7 +25,7 @@ export function listMutations(code, kind) {
     DELETIONS[kind](token).map(offset => {
       const line = code.slice(0, offset).split('\n').length;
       const expectedLines = [line, token.line];
-      // A bracket may be restored straight after the previous token, or be marked at its partner.
+      // A bracket may be restored straight after the previous token, or be marked at its opener.
       if (/^[()[\]{}]$/.test(token.text)) expectedLines.push(token.previous.endLine);
       if (/^[)\]}]$/.test(token.text)) expectedLines.push(token.opener.line);
       return { code: code.slice(0, offset) + code.slice(offset + 1), expectedLines };

@@ -1,10 +1,8 @@
 import { toUint8Array } from 'js-base64';
+import { SITE_HOST, SITE_ORIGIN } from '../../core/runner/site';
 import type { HttpRequest } from '../../core/runner/types';
 import { validateBodySize } from '../../core/runner/validateJob';
 import type { EncodedRequest } from './workerProtocol';
-
-/** Browsers treat localhost as a secure context, so Secure cookies work on it. */
-const SITE_ORIGIN = 'http://localhost';
 
 function quoteParameter(value: string): string {
   return `"${value.replace(/["\r\n]/g, encodeURIComponent)}"`;
@@ -39,7 +37,7 @@ export async function encodeRequest(request: HttpRequest): Promise<EncodedReques
   const body = new Uint8Array(await encoder.arrayBuffer());
   validateBodySize(body.length);
 
-  const headers: Record<string, string> = { host: new URL(SITE_ORIGIN).host };
+  const headers: Record<string, string> = { host: SITE_HOST };
   for (const [name, value] of Object.entries(request.headers ?? {})) {
     headers[name.trim().toLowerCase()] = value.trim();
   }

@@ -22,7 +22,7 @@ export interface JobOutcome {
 export interface PhpWorker {
   ready: Promise<void>;
   /** Takes one job at a time. The worker is unusable after a timeout or a rejection. */
-  execute(job: WorkerJob): Promise<JobOutcome>;
+  executeJob(job: WorkerJob): Promise<JobOutcome>;
   terminate(): void;
 }
 
@@ -33,11 +33,12 @@ export function startPhpWorker(platform: WorkerPlatform): PhpWorker {
   let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
 
   const thread = platform.spawnThread(event => {
-    if (event.type === 'failed') shutDown(new Error(`The PHP worker failed: ${event.message}`));
+    if (event.type === 'failed')
+      terminateThread(new Error(`The PHP worker failed: ${event.message}`));
     else handleEvent(event);
   });
 
-  function shutDown(error: Error): void {
+  function terminateThread(error: Error): void {
     failure ??= error;
     clearTimeout(timeoutTimer);
     thread.terminate();
@@ -48,21 +49,21 @@ export function startPhpWorker(platform: WorkerPlatform): PhpWorker {
     handleEvent = () => resolve();
     rejectPending = reject;
   });
-  // execute() reports a failed start; a worker that never gets a job has nobody to report it to.
+  // executeJob() reports a failed start. This prevents an unhandled rejection if no job is sent.
   ready.catch(() => undefined);
 
-  async function execute(job: WorkerJob): Promise<JobOutcome> {
+  async function executeJob(job: WorkerJob): Promise<JobOutcome> {
     await ready;
     if (failure) throw failure;
 
     const output = { stdout: '', stderr: '', headers: '' };
     const { fileSnapshot, ...status } = await new Promise<JobSummary & { timedOut: boolean }>(
       (resolve, reject) => {
-        const timeOut = () =>
+        const handleTimeout = () =>
           resolve({ exitOk: false, ms: TIME_LIMIT_MS, outputCapped: false, timedOut: true });
         rejectPending = reject;
         handleEvent = event => {
-          if (event.type === 'started') timeoutTimer = setTimeout(timeOut, TIME_LIMIT_MS);
+          if (event.type === 'started') timeoutTimer = setTimeout(handleTimeout, TIME_LIMIT_MS);
           else if (event.type === 'finished') resolve({ ...event.summary, timedOut: false });
           else if ('text' in event) output[event.type] += event.text;
         };
@@ -71,7 +72,7 @@ export function startPhpWorker(platform: WorkerPlatform): PhpWorker {
     );
     clearTimeout(timeoutTimer);
     // Ending the thread is the only way to stop a running script.
-    if (status.timedOut) shutDown(new Error('The PHP worker timed out.'));
+    if (status.timedOut) terminateThread(new Error('The PHP worker timed out.'));
 
     return {
       result: { stdout: output.stdout, stderr: formatDiagnostics(output.stderr), ...status },
@@ -80,5 +81,9 @@ export function startPhpWorker(platform: WorkerPlatform): PhpWorker {
     };
   }
 
-  return { ready, execute, terminate: () => shutDown(new Error('The PHP worker was terminated.')) };
+  return {
+    ready,
+    executeJob,
+    terminate: () => terminateThread(new Error('The PHP worker was terminated.')),
+  };
 }

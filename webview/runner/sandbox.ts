@@ -32,7 +32,7 @@ export function createSandbox(platform: WorkerPlatform): Sandbox {
   async function executeJob(job: WorkerJob): Promise<JobOutcome> {
     clearTimeout(renewalTimer);
     try {
-      const outcome = await worker.execute(job);
+      const outcome = await worker.executeJob(job);
       jobCount += 1;
       if (outcome.result.timedOut) renewWorker();
       else if (jobCount >= JOBS_PER_WORKER) renewalTimer = setTimeout(renewWorker, RENEWAL_IDLE_MS);

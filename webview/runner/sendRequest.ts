@@ -39,9 +39,9 @@ function storeCookies(cookieJar: CookieJar, response: HttpResponse, url: string)
   }
 }
 
-/** Plays the browser's part in one request: encodes it, and sends and stores cookies. */
+/** Emulates a browser for one `request`: encodes it, and sends and stores cookies. */
 export async function sendRequest(
-  execute: (job: RequestJob) => Promise<JobOutcome>,
+  executeJob: (job: RequestJob) => Promise<JobOutcome>,
   code: string,
   request: HttpRequest,
   { workspace, visit }: RequestOptions,
@@ -55,7 +55,7 @@ export async function sendRequest(
   if (cookieHeader) headers.cookie = cookieHeader;
 
   const fileSnapshot = visit?.fileSnapshot ?? '';
-  const outcome = await execute({
+  const outcome = await executeJob({
     mode: 'request',
     code,
     workspace,

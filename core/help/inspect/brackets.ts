@@ -39,7 +39,7 @@ function isIndentedOutside(source: Source, token: CodeToken, opener: CodeToken):
 }
 
 /**
- * Finds the opening bracket that has no partner. PHP pairs brackets from the inside out and blames
+ * Finds the unmatched opening bracket of `pair`. PHP pairs brackets from the inside out and reports
  * the outermost, so indentation is used to find the one that the learner left open.
  */
 export function findUnclosedBracket(context: RuleContext, pair: BracketPair): Finding | null {

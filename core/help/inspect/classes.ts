@@ -42,20 +42,20 @@ export function findClassLine(context: RuleContext): Finding {
 }
 
 /** Finds a method such as `_construct` or `constructor`, which PHP never calls by itself. */
-export function findMisspeltConstructor({ source }: RuleContext): Finding | null {
+export function findMisspelledConstructor({ source }: RuleContext): Finding | null {
   const method = source.tokens.find(
-    ({ text, previous }) => hasText(previous, 'function') && isMisspeltConstructor(text),
+    ({ text, previous }) => hasText(previous, 'function') && isMisspelledConstructor(text),
   );
   return method ? { line: method.line, values: { method: method.text } } : null;
 }
 
-function isMisspeltConstructor(name: string): boolean {
+function isMisspelledConstructor(name: string): boolean {
   if (['construct', 'constructor', '__init__'].includes(name)) return true;
   return /^_+c/.test(name) && findNearName(name, ['__construct']) !== undefined;
 }
 
 /** Finds a method of the class `values.owner` whose name is near `magicName`, as `toString` is. */
-export function findMisspeltMagicMethod(context: RuleContext, magicName: string): Finding | null {
+export function findMisspelledMagicMethod(context: RuleContext, magicName: string): Finding | null {
   const className = findOwnerName(context, 'class');
   if (!className) return null;
   const method = getMethodNames(getBodyTokens(context.source, className)).find(({ text }) =>

@@ -46,7 +46,7 @@ export function findUnqualifiedCatch(context: RuleContext): Finding | null {
 }
 
 /** Finds a `catch` whose type is near `values.name`, the uncaught class, or near a base class. */
-export function findMisspeltCatch(context: RuleContext): Finding | null {
+export function findMisspelledCatch(context: RuleContext): Finding | null {
   const candidates = [context.values.name ?? '', 'Exception', 'Throwable'];
   for (const { text, line } of getMissedCatchTypes(context)) {
     const type = text.replace(/^\\/, '');

@@ -51,7 +51,7 @@ function readLoop(keyword: CodeToken): Loop {
 }
 
 /** Whether nothing in `loop` leaves it or moves its condition towards false. */
-function looksEndless({ header, body }: Loop): boolean {
+function isLikelyInfinite({ header, body }: Loop): boolean {
   if (body.some(token => hasText(token, 'break', 'return', 'exit', 'die', 'throw'))) return false;
   const conditionAndStep = header.slice(header.findIndex(token => hasText(token, ';')) + 1);
   const comparison = conditionAndStep.find(token => hasText(token, '<', '<=', '>', '>='));
@@ -66,12 +66,12 @@ function looksEndless({ header, body }: Loop): boolean {
   });
 }
 
-/** Finds the loop that most likely never ended: one that looks endless, or else the only one. */
-export function findEndlessLoop(source: Source): { line: number; hasEmptyBody: boolean } | null {
+/** Finds the loop that most likely never terminated: the only loop, or the first likely infinite. */
+export function findInfiniteLoop(source: Source): { line: number; hasEmptyBody: boolean } | null {
   const loops = source.tokens
     .filter(token => hasText(token, 'while', 'for'))
     .slice(0, MAX_INSPECTED_LOOPS)
     .map(readLoop);
-  const loop = loops.length === 1 ? loops[0] : loops.find(looksEndless);
+  const loop = loops.length === 1 ? loops[0] : loops.find(isLikelyInfinite);
   return loop ? { line: loop.keyword.line, hasEmptyBody: loop.body.length === 0 } : null;
 }

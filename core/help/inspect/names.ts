@@ -32,36 +32,36 @@ function getConstantNames(source: Source): string[] {
   ];
 }
 
-function suggestFrom({ values }: RuleContext, ...candidates: (readonly string[])[]): Finding {
+function suggestName({ values }: RuleContext, ...candidates: (readonly string[])[]): Finding {
   return { suggestion: findNearName(values.name ?? '', candidates.flat()) };
 }
 
 export function suggestFunction(context: RuleContext): Finding {
   const constructs = ['echo', 'print', 'isset', 'empty', 'unset', 'exit', 'array'];
   const declaredNames = getDeclaredNames(context.source, 'function');
-  return suggestFrom(context, declaredNames, constructs, PHP_FUNCTIONS);
+  return suggestName(context, declaredNames, constructs, PHP_FUNCTIONS);
 }
 
 export function suggestConstant(context: RuleContext): Finding {
   const keywords = ['true', 'false', 'null', 'break', 'continue', 'return'];
   const isCapitalizedWord = /^[A-Z][a-z]+$/.test(context.values.name ?? '');
   const builtinNames = isCapitalizedWord ? [] : [...keywords, ...PHP_CONSTANTS];
-  return suggestFrom(context, getConstantNames(context.source), builtinNames);
+  return suggestName(context, getConstantNames(context.source), builtinNames);
 }
 
 export function suggestClass(context: RuleContext): Finding {
   const declaredNames = getDeclaredNames(context.source, 'class', 'interface', 'trait', 'enum');
-  return suggestFrom(context, declaredNames, PHP_CLASSES);
+  return suggestName(context, declaredNames, PHP_CLASSES);
 }
 
 export function suggestMethod(context: RuleContext): Finding {
   const builtinNames = PHP_CLASS_MEMBERS.get(context.values.owner ?? '')?.methods;
-  return suggestFrom(context, builtinNames ?? getDeclaredNames(context.source, 'function'));
+  return suggestName(context, builtinNames ?? getDeclaredNames(context.source, 'function'));
 }
 
 export function suggestClassConstant(context: RuleContext): Finding {
   const builtinNames = PHP_CLASS_MEMBERS.get(context.values.owner ?? '')?.constants;
-  return suggestFrom(context, builtinNames ?? getConstantNames(context.source));
+  return suggestName(context, builtinNames ?? getConstantNames(context.source));
 }
 
 /** The quoted words of the whole file: array keys, JSON keys and the names of form fields. */
@@ -71,9 +71,9 @@ function getQuotedWords({ code }: Source): string[] {
 
 export function suggestProperty(context: RuleContext): Finding {
   const { source, values } = context;
-  if (values.owner === 'stdClass') return suggestFrom(context, getQuotedWords(source));
+  if (values.owner === 'stdClass') return suggestName(context, getQuotedWords(source));
   const names = getTexts(source, isPropertyDeclaration).map(text => text.slice(1));
-  return suggestFrom(context, names);
+  return suggestName(context, names);
 }
 
 /** Applies when the missing key `values.name` is never set in the code, and a near key is there. */
@@ -86,7 +86,7 @@ export function findNearKey(context: RuleContext): Finding | null {
       (hasText(next, '=>') || hasText(next?.next, '=')),
   );
   if (isKeySet || source.code.includes(`name="${values.name}"`)) return null;
-  const finding = suggestFrom(context, getQuotedWords(source), ['REQUEST_METHOD', 'REQUEST_URI']);
+  const finding = suggestName(context, getQuotedWords(source), ['REQUEST_METHOD', 'REQUEST_URI']);
   return finding.suggestion ? finding : null;
 }
 
@@ -107,7 +107,7 @@ export function suggestParameter(context: RuleContext): Finding {
   const isParameter = (token: CodeToken) =>
     token.kind === 'variable' && hasText(token.opener?.previous?.previous, 'function');
   const names = getTexts(context.source, isParameter).map(text => text.slice(1));
-  return suggestFrom(context, names);
+  return suggestName(context, names);
 }
 
 /** Applies when `values.name` is declared as a method, that is, as a function inside braces. */

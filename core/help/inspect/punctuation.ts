@@ -115,7 +115,7 @@ export function findMissingDollar(context: RuleContext): Finding | null {
 }
 
 /** Finds a word such as `ecko` or `fucntion` where PHP expects a keyword. */
-export function findMisspeltKeyword({ source, line }: RuleContext): Finding | null {
+export function findMisspelledKeyword({ source, line }: RuleContext): Finding | null {
   const tokens = getLineTokens(source, line);
   const opensBlock = hasText(tokens[tokens.length - 1], '{');
   const word = tokens.find(({ kind, previous, next }) => {

@@ -19,7 +19,7 @@ const BEFORE_TYPE = [
 ];
 
 /** Whether `brace` opens the body of a match or a closure, which are expressions. */
-export function isExpressionBrace(brace: CodeToken | undefined): boolean {
+function isExpressionBrace(brace: CodeToken | undefined): boolean {
   if (hasText(getHeaderKeyword(brace?.previous), 'match')) return true;
   let token = brace?.previous;
   while (token && !hasText(token, ';', '{', '}', 'function')) token = token.previous;

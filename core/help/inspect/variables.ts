@@ -10,7 +10,7 @@ import {
 } from '../source';
 import type { Finding, RuleContext } from '../types';
 
-export const MODIFIERS = ['public', 'private', 'protected', 'readonly', 'var'];
+const MODIFIERS = ['public', 'private', 'protected', 'readonly', 'var'];
 
 export function getVariableNames(source: Source): string[] {
   const variables = [

@@ -1,4 +1,4 @@
-import { findMisspeltCatch, findUnqualifiedCatch } from '../inspect/exceptions';
+import { findMisspelledCatch, findUnqualifiedCatch } from '../inspect/exceptions';
 import type { HelpRule } from '../types';
 import { UNCAUGHT } from './general';
 
@@ -13,7 +13,7 @@ export const EXCEPTION_RULES: HelpRule[] = [
   },
   {
     message: UNCAUGHT,
-    inspect: findMisspeltCatch,
+    inspect: findMisspelledCatch,
     title: 'This catch does not match the {name}',
     text: 'PHP does not check that `{type}` exists, so a misspelt type catches nothing.',
     lessonId: 'exceptions',

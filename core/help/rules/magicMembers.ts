@@ -1,6 +1,6 @@
 import {
-  findMisspeltConstructor,
-  findMisspeltMagicMethod,
+  findMisspelledConstructor,
+  findMisspelledMagicMethod,
   findOwnerDeclaration,
   findSkippedParentConstructor,
 } from '../inspect/classes';
@@ -16,7 +16,7 @@ const NOT_CALLABLE = /Object of type (?<owner>\S+) is not callable/;
 export const MAGIC_MEMBER_RULES: HelpRule[] = [
   {
     message: PROMOTED_OUTSIDE_CONSTRUCTOR,
-    inspect: findMisspeltConstructor,
+    inspect: findMisspelledConstructor,
     title: 'The constructor is called __construct',
     text: 'Write `__construct`, with two underscores, in place of `{method}`. Only its parameters can declare properties.',
     lessonId: 'own-classes',
@@ -35,7 +35,7 @@ export const MAGIC_MEMBER_RULES: HelpRule[] = [
   },
   {
     message: UNINITIALIZED,
-    inspect: findMisspeltConstructor,
+    inspect: findMisspelledConstructor,
     title: 'The constructor is called __construct',
     text: 'PHP never ran `{method}()`, so `{name}` has no value. Write `__construct`, with two underscores.',
     lessonId: 'own-classes',
@@ -55,7 +55,7 @@ export const MAGIC_MEMBER_RULES: HelpRule[] = [
   },
   {
     message: NOT_STRINGABLE,
-    inspect: context => findMisspeltMagicMethod(context, '__toString'),
+    inspect: context => findMisspelledMagicMethod(context, '__toString'),
     title: 'The method is called __toString',
     text: 'PHP does not call `{method}()` by itself. Write `__toString`, with two underscores, and `return` the text from it.',
     lessonId: 'traits-and-magic',
@@ -69,7 +69,7 @@ export const MAGIC_MEMBER_RULES: HelpRule[] = [
   },
   {
     message: NOT_CALLABLE,
-    inspect: context => findMisspeltMagicMethod(context, '__invoke'),
+    inspect: context => findMisspelledMagicMethod(context, '__invoke'),
     title: 'The method is called __invoke',
     text: 'PHP does not call `{method}()` by itself. Write `__invoke`, with two underscores.',
     lessonId: 'traits-and-magic',

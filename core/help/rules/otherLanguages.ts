@@ -54,7 +54,7 @@ const CONSTANT_EQUIVALENTS = {
   self: '$this->name',
 };
 
-/** Habits from JavaScript, Python, Java and C. */
+/** Syntax and names from JavaScript, Python, Java and C. */
 export const OTHER_LANGUAGE_RULES: HelpRule[] = [
   {
     message: PARSE_ERROR,

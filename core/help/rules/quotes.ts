@@ -8,7 +8,7 @@ import {
 } from '../inspect/strings';
 import type { HelpRule } from '../types';
 
-/** Strings and comments that end in the wrong position. They come first, as they hide other code. */
+/** Strings and comments that end in the wrong position. They take priority, as they mask code. */
 export const QUOTE_RULES: HelpRule[] = [
   {
     message: /^Unterminated comment/,

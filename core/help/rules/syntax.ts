@@ -8,7 +8,7 @@ import {
   findMissingOperand,
   findMissingOperator,
   findMissingSemicolon,
-  findMisspeltKeyword,
+  findMisspelledKeyword,
   findSemicolonInList,
   findSemicolonMissingAbove,
 } from '../inspect/punctuation';
@@ -52,7 +52,7 @@ export const SYNTAX_RULES: HelpRule[] = [
   },
   {
     message: PARSE_ERROR,
-    inspect: findMisspeltKeyword,
+    inspect: findMisspelledKeyword,
     title: 'PHP does not know the word {name}',
     text: 'Keywords must be spelt exactly.',
     lessonId: 'comments-and-errors',

@@ -1,4 +1,4 @@
-import { fillBlanks } from '../../../core/course/blanks';
+import { fillBlanks, getModelAnswers } from '../../../core/course/blanks';
 import { isSameOutput } from '../../../core/grading/compareOutput';
 import { gradeBlanks } from '../../../core/grading/gradeBlanks';
 import { findRunFailure } from '../../../core/grading/runFailure';
@@ -47,7 +47,7 @@ export async function checkChoice(runner: PhpRunner, source: ChoiceSource): Prom
 
 export async function checkBlank(runner: PhpRunner, source: BlankSource): Promise<string[]> {
   const { question } = source;
-  const modelAnswers = question.acceptedAnswers.map(([firstSpelling = '']) => firstSpelling);
+  const modelAnswers = getModelAnswers(question.acceptedAnswers);
   const runAnswers = (answers: string[]) =>
     runQuestionCode(runner, source, fillBlanks(question.starterCode, answers));
   const isAccepted = (answers: string[]) => gradeBlanks(question, answers).every(Boolean);

@@ -1,5 +1,5 @@
 import type { TestCase } from '../../../core/course/types';
-import { findBrokenRules } from '../../../core/grading/constructRules';
+import { findViolatedRules } from '../../../core/grading/constructRules';
 import { gradeCase, gradeCode } from '../../../core/grading/gradeCode';
 import type { CaseResult } from '../../../core/grading/types';
 import type { PhpRunner } from '../../../core/runner/types';
@@ -48,7 +48,7 @@ async function passesEveryCase(
 
 async function checkStarter(runner: PhpRunner, source: CodeSource): Promise<string[]> {
   const { starterCode } = source.question;
-  if (findBrokenRules(source.question, starterCode).length > 0) return [];
+  if (findViolatedRules(source.question, starterCode).length > 0) return [];
   return (await passesEveryCase(runner, source, starterCode)) ? ['The starter passes.'] : [];
 }
 

@@ -3,6 +3,7 @@ import type { RequestStep } from '../../../core/course/types';
 import { splitOutputLines } from '../../../core/grading/compareOutput';
 import { describeRequest } from '../../../core/grading/describeHttp';
 import type { PhpRunner, RunResult } from '../../../core/runner/types';
+import { formatHeaderLines } from '../../php/formatHeaderLines';
 import { formatBlock, type Problem } from '../problems';
 import { getRecordCommand, writeRecordings, type Recordings } from '../source/recordings';
 import type { ExampleSource, LessonSource } from '../source/types';
@@ -50,11 +51,13 @@ async function checkScriptExample(runner: PhpRunner, example: ExampleSource): Pr
 }
 
 function formatExchange({ request, response }: RecordedExchange): string {
-  const headerLines = Object.entries(response.headers).flatMap(([name, values]) =>
-    values.map(value => `${name}: ${value}`),
-  );
   const requestText = describeRequest({ request, newVisitor: false });
-  return [requestText, `-> ${response.status}`, ...headerLines, response.body].join('\n');
+  return [
+    requestText,
+    `-> ${response.status}`,
+    ...formatHeaderLines(response.headers),
+    response.body,
+  ].join('\n');
 }
 
 function formatRecording(exchanges: RecordedExchange[] = []): string {

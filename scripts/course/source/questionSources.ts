@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { countBlanks, fillBlanks } from '../../../core/course/blanks';
+import { countBlanks, fillBlanks, getModelAnswers } from '../../../core/course/blanks';
 import type { Question } from '../../../core/course/types';
 import { SourceError, type SourceLocation } from '../problems';
 import type { BlankKeys, ChoiceKeys, CodeKeys } from './questionSchemas';
@@ -61,7 +61,7 @@ export function buildBlankSource(
       `code has ${blankCount} blanks, but blanks lists ${keys.blanks.length}.`,
     );
   }
-  const answers = keys.blanks.map(([firstSpelling = '']) => firstSpelling);
+  const answers = getModelAnswers(keys.blanks);
   return {
     type: 'blank',
     location,

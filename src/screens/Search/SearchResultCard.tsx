@@ -1,5 +1,5 @@
 import { Text as Span } from 'react-native';
-import type { SearchResult } from '../../../core/search/lessonSearch';
+import type { SearchResult } from '../../../core/search/lessonIndex';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';

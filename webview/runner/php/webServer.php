@@ -1,5 +1,5 @@
 <?php
-// Closes the gaps between the WebAssembly SAPI and `php -S`.
+// Adds the functions and variables of `php -S` that the WebAssembly SAPI lacks.
 
 function getallheaders(): array
 {

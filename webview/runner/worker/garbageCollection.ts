@@ -5,7 +5,7 @@ const STEP_COUNT = 6;
 const isChromium = 'navigator' in globalThis && navigator.userAgent.includes('Chrome/');
 
 /**
- * A used instance holds over 20 MB, and Chromium lets ten or more pile up. It starts a collection
+ * A used instance holds over 20 MB, and Chromium retains ten or more. It starts a collection
  * for a large ArrayBuffer, whose untouched pages take no physical memory there.
  */
 export function requestGarbageCollection(): void {

@@ -2,8 +2,8 @@ import { MAX_OUTPUT_BYTES } from '../../../core/runner/limits';
 import type { OutputChannel } from '../workerProtocol';
 import { postEvent } from './postEvent';
 
-// A script in an endless loop never yields, so text that is held back is lost at a timeout.
-// Batching therefore starts only in a flood of writes, and holds back only part of one line.
+// A script in an infinite loop never yields, so buffered text is lost at a timeout.
+// Batching therefore starts after UNBATCHED_WRITE_COUNT writes, and buffers only part of one line.
 const UNBATCHED_WRITE_COUNT = 12_000;
 const BATCH_INTERVAL_MS = 2;
 const LINE_FEED = 0x0a;
@@ -23,7 +23,7 @@ export function createOutputWriter(channel: OutputChannel): OutputWriter {
   let pendingText = '';
   let flushedAt = 0;
 
-  function flush(): void {
+  function flushText(): void {
     if (pendingText) postEvent({ type: channel, text: pendingText });
     pendingText = '';
     flushedAt = performance.now();
@@ -31,7 +31,7 @@ export function createOutputWriter(channel: OutputChannel): OutputWriter {
 
   return {
     write(chunk) {
-      // A streaming decoder holds back a character that the cap cuts in two.
+      // A streaming decoder buffers a multi-byte character that the cap truncates.
       pendingText += decoder.decode(chunk.subarray(0, remainingBytes), { stream: true });
       remainingBytes -= chunk.length;
       if (remainingBytes < 0) throw new OutputCapError();
@@ -41,12 +41,12 @@ export function createOutputWriter(channel: OutputChannel): OutputWriter {
         chunk.includes(LINE_FEED) ||
         performance.now() - flushedAt >= BATCH_INTERVAL_MS
       ) {
-        flush();
+        flushText();
       }
     },
     close() {
       if (remainingBytes >= 0) pendingText += decoder.decode();
-      flush();
+      flushText();
     },
   };
 }

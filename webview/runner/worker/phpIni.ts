@@ -51,7 +51,7 @@ const settings = {
   display_errors: 0,
   log_errors: 1,
   html_errors: 0,
-  // The backtrace of an endless recursion takes hundreds of megabytes outside memory_limit.
+  // The backtrace of an infinite recursion takes hundreds of megabytes outside memory_limit.
   fatal_error_backtraces: 0,
   implicit_flush: 1,
   output_buffering: 0,

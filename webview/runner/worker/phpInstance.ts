@@ -15,7 +15,7 @@ export interface PhpInstance {
   php: PHP;
   fileSystem: FileSystem;
   setStdin: (text: string) => void;
-  /** Posts the output that is still held back. */
+  /** Flushes the buffered output. */
   closeOutput: () => void;
 }
 

@@ -28,7 +28,7 @@ final class Curl
     private static array $results = [];
 
     /**
-     * CurlHandle cannot be constructed or reflected into being, but PDO instantiates any class.
+     * CurlHandle cannot be instantiated by `new` or reflection, but PDO instantiates any class.
      * Releasing $placeholder gives the handle the object id that the built-in curl_init() would.
      */
     public static function createHandle(array $options): CurlHandle

@@ -4,7 +4,7 @@ namespace Trunkline\Sandbox;
 
 require_once __DIR__ . '/PracticeApi.php';
 
-/** Takes the network's place between the HTTP clients and the practice API. */
+/** Simulates the network between the HTTP clients and the practice API. */
 final class Transport
 {
     public const UNKNOWN_HOST = 'unknown host';

@@ -1,8 +1,4 @@
-import { afterAll } from 'vitest';
-import { createNodeRunner } from '../../scripts/php/nodeRunner';
-
-export const runner = await createNodeRunner();
-afterAll(() => runner.close());
+import { runner } from '../support/phpRunner';
 
 export function runPhp(statements, options?) {
   return runner.run(`<?php ${statements}`, options);
