@@ -1,6 +1,8 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import type { WebFrameProps } from '../../src/services/webFrame';
 
+const CRASH_EVENT = 'webviewcrash';
+
 /** An iframe that exchanges messages with its page as react-native-webview does on iOS. */
 export function BrowserWebFrame({ ref, page, accessibilityLabel, ...handlers }: WebFrameProps) {
   const iframe = useRef<HTMLIFrameElement>(null);
@@ -44,8 +46,6 @@ export function BrowserWebFrame({ ref, page, accessibilityLabel, ...handlers }: 
     />
   );
 }
-
-const CRASH_EVENT = 'webviewcrash';
 
 /** Acts as Android does when it ends the renderer process that all WebViews share. */
 export function crashWebFrames(): void {

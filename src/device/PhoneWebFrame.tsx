@@ -42,7 +42,7 @@ export function PhoneWebFrame({
       accessibilityLabel={accessibilityLabel}
       source={{ uri: `${pagesUrl}${page}/index.html` }}
       allowingReadAccessToURL={pagesUrl}
-      // The phone's browser opens whatever this list leaves out, so the callback does the refusing.
+      // A URL outside this list opens in the system browser, so the callback filters URLs instead.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={request => isPageUrl(request.url, page)}
       onLoad={() => onLoad()}

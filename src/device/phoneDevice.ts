@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Appearance } from 'react-native';
 import { createHttpBackend } from '../services/backend/httpBackend';
 import type { Device } from '../services/device';
-import { phoneAds } from './ads';
+import { createServerAds } from '../services/serverAds';
 import { phoneBilling } from './billing';
 import { serverUrl } from './config';
 import { phoneDocuments } from './documents';
@@ -17,12 +17,14 @@ import { hideSplash } from './splash';
 import { phoneStorage } from './storage';
 import { phoneTokenStore } from './tokenStore';
 
+const backend = serverUrl === null ? null : createHttpBackend(serverUrl);
+
 export const phoneDevice: Device = {
   storage: phoneStorage,
   tokenStore: phoneTokenStore,
-  backend: serverUrl === null ? null : createHttpBackend(serverUrl),
+  backend,
   billing: phoneBilling,
-  ads: phoneAds,
+  ads: createServerAds(backend),
   reminders: phoneReminders,
   documents: phoneDocuments,
   clipboard: Clipboard,

@@ -46,5 +46,3 @@ export function useItemFlow(item: Item) {
 
   return { submitAttempt, openNextScreen };
 }
-
-export type ItemFlow = ReturnType<typeof useItemFlow>;

@@ -13,7 +13,7 @@ import { PathScreen } from '../screens/Path/PathScreen';
 import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
-import { LicencesScreen } from '../screens/Settings/LicencesScreen';
+import { LicensesScreen } from '../screens/Settings/LicensesScreen';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -41,7 +41,7 @@ function Tabs() {
 export function RootNavigator() {
   const hasStarted = useLearnerStore(state => state.hasStarted);
   return (
-    // A swipe from anywhere, the default since iOS 26, would fight the editor and scrolling code.
+    // The full-screen back gesture, the default since iOS 26, conflicts with horizontal scrolling.
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
@@ -67,7 +67,7 @@ export function RootNavigator() {
           <Stack.Screen name="Snippets" component={SnippetsScreen} />
           <Stack.Screen name="Certificate" component={CertificateScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen
             name="Premium"

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import type { IconName } from '../components/ui/icons';
-import { Text } from '../components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../components/ui/Text';
 import { useKeyboardInset } from '../hooks/useKeyboardInset';
 import type { TabParams } from './routes';
 
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               className="min-h-[60px] flex-1 items-center justify-center gap-0.5 pt-1.5 active:opacity-60"
             >
               <Icon name={icon} size={24} color={color} weight={isSelected ? 'fill' : 'regular'} />
-              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {label}
               </Text>
               <View className={`h-0.5 w-5 rounded-full ${isSelected ? 'bg-accent' : 'bg-panel'}`} />

@@ -25,7 +25,7 @@ export type StackParams = {
   Settings: undefined;
   Certificate: undefined;
   Premium: undefined;
-  Licences: undefined;
+  Licenses: undefined;
   Privacy: undefined;
 };
 

@@ -2,6 +2,24 @@ import * as v from 'valibot';
 import type { NativePurchase, Spec as NativeBilling } from '../specs/NativeBilling';
 import { PREMIUM_PRODUCT_ID, type Billing, type BillingOutcome, type Entitlement } from './billing';
 
+type OutcomeByEntitlement = Record<Entitlement, BillingOutcome>;
+
+const PURCHASE_OUTCOMES: OutcomeByEntitlement = {
+  premium: 'purchased',
+  pending: 'pending',
+  free: 'failed',
+};
+const ALREADY_OWNED_OUTCOMES: OutcomeByEntitlement = {
+  premium: 'restored',
+  pending: 'pending',
+  free: 'failed',
+};
+const RESTORE_OUTCOMES: OutcomeByEntitlement = {
+  premium: 'restored',
+  pending: 'pending',
+  free: 'nothingToRestore',
+};
+
 const nativeErrorSchema = v.object({ code: v.string() });
 
 function getErrorCode(error: unknown): string {
@@ -44,18 +62,16 @@ export function createStoreBilling(nativeBilling: NativeBilling): Billing {
   async function buyProduct(productId: string): Promise<BillingOutcome> {
     try {
       const entitlement = processPurchases(await nativeBilling.purchaseProduct(productId));
-      return ({ premium: 'purchased', pending: 'pending', free: 'failed' } as const)[entitlement];
+      return PURCHASE_OUTCOMES[entitlement];
     } catch (error) {
       if (getErrorCode(error) !== 'already_owned') throw error;
-      const entitlement = await getEntitlement();
-      return ({ premium: 'restored', pending: 'pending', free: 'failed' } as const)[entitlement];
+      return ALREADY_OWNED_OUTCOMES[await getEntitlement()];
     }
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {
     await nativeBilling.syncPurchases();
-    const outcomes = { premium: 'restored', pending: 'pending', free: 'nothingToRestore' } as const;
-    return outcomes[await getEntitlement()];
+    return RESTORE_OUTCOMES[await getEntitlement()];
   }
 
   return {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { snippetRecordSchema } from '../../core/records';
 import { SNIPPET_PREFIX } from '../../core/sync/syncRecord';
-import { getRetryDelay } from '../services/sync/backoff';
+import { getRetryDelay } from '../services/backoff';
 import { useDraftStore } from './draftStore';
 import { useLearnerStore } from './learnerStore';
 import { DRAFT_PREFIX } from './storage/rowKeys';

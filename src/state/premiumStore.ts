@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Billing, BillingOutcome } from '../services/billing';
 import { updateDeviceSettings, useDeviceStore } from './deviceStore';
 
-/** What the store has said since launch. The cached entitlement is the device's `isPremium`. */
+/** Entitlement check results since launch. The cached entitlement is the device's `isPremium`. */
 export const usePremiumStore = create(() => ({
   hasCheckedEntitlement: false,
   isPurchasePending: false,

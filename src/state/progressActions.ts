@@ -18,7 +18,7 @@ export function startLearning(): void {
   saveLocalFields({ hasStarted: true, contentVersion: course.contentVersion });
 }
 
-/** Reopening an unfinished item stamps it again, which makes it the item to continue with. */
+/** Reopening an unfinished item advances its `updatedAt`, making it the item to continue with. */
 export function markItemOpened(itemId: string): void {
   const now = new Date();
   const record = useLearnerStore.getState().progress[itemId];
@@ -33,7 +33,7 @@ export function markItemOpened(itemId: string): void {
   saveRecords([{ kind: 'progress', value }]);
 }
 
-/** Synchronous, so the second call of a double tap sees the first one's result and pays nothing. */
+/** Synchronous, so a double tap's second call sees the first one's result and awards no XP. */
 export function recordAttempt(itemId: string, attempt: Attempt): AttemptOutcome {
   const item = course.findItem(itemId);
   if (!item) throw new Error(`No item has itemId "${itemId}".`);

@@ -24,7 +24,7 @@ async function applySettings(reminders: Reminders): Promise<ReminderProblem | nu
   const { reminderTime } = useLearnerStore.getState().profile;
   const { remindersAllowed } = useDeviceStore.getState();
   if (reminderTime === null || !remindersAllowed) {
-    // Consent ends with the reminder, so that a time synced later does not ring here unasked.
+    // Clearing `remindersAllowed` keeps a `reminderTime` synced later from being scheduled here.
     if (remindersAllowed) updateDeviceSettings({ remindersAllowed: false });
     await reminders.cancel();
     return null;

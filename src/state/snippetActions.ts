@@ -82,7 +82,7 @@ export function saveSnippetCode(opened: Snippet, code: string): SnippetResult {
       return { ok: true, snippet: value };
     }
   }
-  // With a clock that moved back, the merge takes the edit for one that it has already seen.
+  // If the clock moved backwards, mergeRecords treats `edited` as already merged.
   return addSnippet(opened.title, code);
 }
 

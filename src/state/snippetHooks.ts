@@ -10,13 +10,13 @@ export function useSnippets(): Snippet[] | null {
       records &&
       Object.values(records)
         .filter(record => !record.isDeleted)
-        .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
+        .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
     [records],
   );
 }
 
-/** Null when `id` is null, unknown, deleted or not loaded yet. */
-export function useSnippet(id: string | null): Snippet | null {
-  const record = useLearnerStore(state => (id === null ? undefined : state.snippets[id]));
+/** Null when `id` is unknown, deleted or not loaded yet. */
+export function useSnippet(id: string): Snippet | null {
+  const record = useLearnerStore(state => state.snippets[id]);
   return record && !record.isDeleted ? record : null;
 }

@@ -75,7 +75,7 @@ test('an offline reissue on a second device changes only the name', async ({ pag
   await secondPage.close();
 });
 
-test('a failed first issue explains itself and keeps the typed name', async ({ page }) => {
+test('a failed first issue shows its cause and keeps the typed name', async ({ page }) => {
   const email = await openAsGraduate(page);
   await page.getByRole('checkbox', { name: 'Offline' }).check();
   await submitName(page, 'Ana Ruiz');

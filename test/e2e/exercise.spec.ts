@@ -18,7 +18,7 @@ async function checkParcelCode(page, code) {
 
 test.beforeEach(({ page }) => startLearning(page));
 
-test('acceptance 2: a wrong choice gives a hint, and the right one pays 15 XP once', async ({
+test('acceptance 2: a wrong choice gives a hint, and the right one awards 15 XP once', async ({
   page,
 }) => {
   const { id } = course.items.find(item => item.kind === 'exercise');

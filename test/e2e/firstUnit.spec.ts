@@ -3,7 +3,7 @@ import { expect, getButton, getText, startLearning, test } from './support/app';
 import { getUnitItems } from './support/learner';
 import { completeItem, expectXp, getUnitButton } from './support/study';
 
-test('a newcomer finishes all of unit 1 and finds it kept after a restart', async ({ page }) => {
+test('a new learner finishes unit 1, which stays done after a restart', async ({ page }) => {
   test.setTimeout(400_000);
   await startLearning(page);
   await page.getByRole('button', { name: /^Start · Fundamentals/ }).click();

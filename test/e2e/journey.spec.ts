@@ -39,7 +39,7 @@ test('recent activity opens its item', async ({ page }) => {
   await expect(page.getByRole('heading', { name: firstLesson.title }).first()).toBeVisible();
 });
 
-test('the day turns over while the screen is open', async ({ page }) => {
+test('the date changes while the screen is open', async ({ page }) => {
   await page.clock.install({ time: subMinutes(endOfDay(new Date()), 5) });
   await startWithProgress(page, [firstLesson]);
   await openTab(page, 'My Journey');

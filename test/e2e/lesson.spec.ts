@@ -27,7 +27,7 @@ test('Copy puts the example on the clipboard', async ({ page, context }) => {
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(examples[0].code);
 });
 
-test('a double tap on Mark complete pays once', async ({ page }) => {
+test('a double tap on Mark complete awards XP once', async ({ page }) => {
   await getButton(page, 'Mark complete').dblclick();
   await getButton(page, 'Close').click();
   await expectXp(page, 10);

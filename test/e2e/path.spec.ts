@@ -34,7 +34,7 @@ test('a locked quiz says what opens it and leads there', async ({ page }) => {
   await expect(getText(page, 'Lesson 1 of 12')).toBeVisible();
 });
 
-test('a lesson of a locked unit pays XP, and Continue follows the learner there', async ({
+test('a lesson of a locked unit awards XP, and Continue follows the learner there', async ({
   page,
 }) => {
   await startLearning(page);
@@ -47,7 +47,7 @@ test('a lesson of a locked unit pays XP, and Continue follows the learner there'
   await expect(page.getByRole('button', { name: /^Continue · Databases/ })).toBeVisible();
 });
 
-test('search forgives a typo and opens the lesson', async ({ page }) => {
+test('search tolerates a typo and opens the lesson', async ({ page }) => {
   const { title } = course.findItem('sessions');
   await startLearning(page);
   await getButton(page, 'Search lessons').click();

@@ -26,7 +26,7 @@ test('acceptance 5: seven of ten passes with a best score of 70 and 30 XP', asyn
   await expect(getButton(page, 'Quiz, Best score 70%, 30 XP, done')).toBeVisible();
 });
 
-test('six of ten pays nothing and explains the four missed answers', async ({ page }) => {
+test('six of ten awards no XP and explains the four missed answers', async ({ page }) => {
   await takeQuiz(page, QUIZ_ID, 6);
   await expect(getText(page, 'Not passed yet')).toBeVisible();
   await getButton(page, 'Review 4 missed answers').click();

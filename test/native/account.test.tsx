@@ -1,6 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { AccountProvider } from '../../src/components/account/AccountProvider';
@@ -9,11 +7,11 @@ import { AccountSection } from '../../src/screens/Settings/AccountSection';
 import { DeleteDataSection } from '../../src/screens/Settings/DeleteDataSection';
 import { SignInScreen } from '../../src/screens/SignIn/SignInScreen';
 import { BackendError } from '../../src/services/backend/backendError';
-import { DeviceContext } from '../../src/services/device';
 import { useLearnerStore } from '../../src/state/learnerStore';
 import { loadState } from '../../src/state/loadState';
 import { serializeRow } from '../../src/state/storage/rowStore';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { renderInStack } from './support/renderInStack';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
@@ -21,7 +19,6 @@ jest.mock('react-native-keychain', () => ({
   resetGenericPassword: jest.fn(async () => true),
 }));
 
-const Stack = createNativeStackNavigator();
 const account = { id: '0b9f6c1e-3a52-4d7b-8e14-5c2a9d7f4b60', email: 'ana@example.test' };
 
 beforeEach(() => jest.useFakeTimers());
@@ -35,17 +32,7 @@ async function renderScreen(component, backend, rows = {}) {
     reminders: { cancel: async () => {} },
     documents: { deleteAll: async () => {} },
   };
-  await renderAsync(
-    <DeviceContext value={device}>
-      <AccountProvider>
-        <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Subject" component={component} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </AccountProvider>
-    </DeviceContext>,
-  );
+  await renderInStack(component, device, AccountProvider);
 }
 
 async function sendCode(requestCode) {

@@ -1,11 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Button, Linking } from 'react-native';
 import { AdBanner } from '../../src/components/ads/AdBanner';
 import { useInterstitial } from '../../src/components/ads/useInterstitial';
 import { StoreProvider } from '../../src/components/premium/StoreProvider';
-import { DeviceContext } from '../../src/services/device';
 import { createServerAds } from '../../src/services/serverAds';
 import { createStoreBilling } from '../../src/services/storeBilling';
 import { loadState } from '../../src/state/loadState';
@@ -13,8 +10,8 @@ import { usePremiumStore } from '../../src/state/premiumStore';
 import { getRowStore } from '../../src/state/storage/rowStore';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { createNativeBilling, createPurchase, createStoreError } from '../support/nativeBilling';
+import { renderInStack } from './support/renderInStack';
 
-const Stack = createNativeStackNavigator();
 const purchased = [createPurchase('purchased')];
 const creatives = ['banner', 'interstitial'].map(placement => ({
   id: placement,
@@ -43,17 +40,7 @@ async function launchApp({
   usePremiumStore.setState(usePremiumStore.getInitialState());
   await loadState(storage);
   const device = { billing: createStoreBilling(nativeBilling), ads: createServerAds({ getAds }) };
-  await renderAsync(
-    <DeviceContext value={device}>
-      <StoreProvider>
-        <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Ads" component={ScreenWithAds} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </StoreProvider>
-    </DeviceContext>,
-  );
+  await renderInStack(ScreenWithAds, device, StoreProvider);
 }
 
 const queryBanner = () => screen.queryByRole('button', { name: /^Ad: / });

@@ -19,7 +19,7 @@ jest.requireActual('../../index');
 const [[appName, getRootComponent]] = registerComponent.mock.calls;
 const consoleError = jest.spyOn(console, 'error');
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   const [control] = await screen.findAllByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
@@ -31,13 +31,16 @@ beforeEach(async () => {
   const RootComponent = getRootComponent();
   render(<RootComponent />);
   await screen.findByText(/^(Start learning|Trunkline)$/);
-  if (screen.queryByText('Start learning')) await press('Start learning');
+  if (screen.queryByText('Start learning')) await pressControl('Start learning');
 });
 
 afterEach(() => expect(consoleError).not.toHaveBeenCalled());
 
 test('index.js registers the app under the name that the native projects start', () => {
   expect(appName).toBe('Trunkline');
+});
+
+test('the Path lists the first unit', () => {
   expect(screen.getByText('Fundamentals')).toBeOnTheScreen();
 });
 
@@ -45,7 +48,7 @@ test.each([
   ['light', '#FFFFFF'],
   ['dark', '#11151F'],
 ])('colour classes become native styles in %s', async (appearance, backgroundColor) => {
-  await press(/^Unit 1,/);
+  await pressControl(/^Unit 1,/);
   await act(async () => updateDeviceSettings({ appearance }));
   expect(screen.getByRole('button', { name: /^Quiz,/ })).toHaveStyle({
     backgroundColor,
@@ -54,14 +57,16 @@ test.each([
 });
 
 test('a lesson leads to its first exercise', async () => {
-  await press(/^Start · Fundamentals/);
+  await pressControl(/^Start · Fundamentals/);
   await screen.findByText('Recap');
-  await press('Mark complete');
+  await pressControl('Mark complete');
   expect(await screen.findByRole('heading', { name: course.items[1].title })).toBeOnTheScreen();
 });
 
 test('the Editor tab loads its page from the app bundle', async () => {
-  await press('Editor', 'tab');
+  await pressControl('Editor', 'tab');
+  // The editor mounts once the drafts have loaded, which starts after the first paint.
+  await screen.findByLabelText('Code editor');
   const pageUrls = screen.UNSAFE_getAllByType(WebView).map(webView => webView.props.source.uri);
   expect(pageUrls).toContain('file:///Trunkline.app/webview/editor/index.html');
 });
@@ -77,8 +82,8 @@ test.each([
 });
 
 test('Settings opens from My Journey', async () => {
-  await press('My Journey', 'tab');
-  await press('Settings');
+  await pressControl('My Journey', 'tab');
+  await pressControl('Settings');
   expect(await screen.findByText('Delete my data')).toBeOnTheScreen();
 });
 

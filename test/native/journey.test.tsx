@@ -1,15 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccountProvider } from '../../src/components/account/AccountProvider';
 import { CertificateScreen } from '../../src/screens/Certificate/CertificateScreen';
 import { LetteringFrame } from '../../src/screens/Certificate/LetteringFrame';
 import { JourneyScreen } from '../../src/screens/Journey/JourneyScreen';
-import { LicencesScreen } from '../../src/screens/Settings/LicencesScreen';
+import { LicensesScreen } from '../../src/screens/Settings/LicensesScreen';
 import { SettingsScreen } from '../../src/screens/Settings/SettingsScreen';
-import { DeviceContext } from '../../src/services/device';
 import { loadState } from '../../src/state/loadState';
 import { createMemoryStorage } from '../support/memoryStorage';
+import { renderInStack } from './support/renderInStack';
 
 // Importing or showing these screens must not evaluate the PDF libraries.
 jest.mock('pdf-lib', () => {
@@ -19,7 +17,6 @@ jest.mock('@pdf-lib/fontkit', () => {
   throw new Error('fontkit was evaluated before a PDF was requested.');
 });
 
-const Stack = createNativeStackNavigator();
 const device = {
   backend: null,
   tokenStore: { getToken: async () => null },
@@ -32,23 +29,13 @@ afterEach(() => jest.useRealTimers());
 
 async function renderScreen(component) {
   await loadState(createMemoryStorage());
-  await renderAsync(
-    <DeviceContext value={device}>
-      <AccountProvider>
-        <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Subject" component={component} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </AccountProvider>
-    </DeviceContext>,
-  );
+  await renderInStack(component, device, AccountProvider);
 }
 
 test.each([
   [JourneyScreen, 'Your journey starts here'],
   [CertificateScreen, '7 units to go'],
-  [LicencesScreen, 'The PHP interpreter'],
+  [LicensesScreen, 'The PHP interpreter'],
 ])('%p renders with native components', async (component, expectedText) => {
   await renderScreen(component);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -20,7 +20,7 @@ const EXCHANGES = [{ request: { method: 'GET', path: '/' }, response: RESPONSE }
 
 function PageScreen() {
   const visit = useVisit();
-  return <PageView visit={visit} onOpenPage={() => visit.start(RESPONSE.body)} />;
+  return <PageView visit={visit} onOpenPage={() => visit.startVisit(RESPONSE.body)} />;
 }
 
 /** Renders with a frame and a runner that record what they receive. */

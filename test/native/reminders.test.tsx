@@ -52,9 +52,13 @@ describe('scheduling', () => {
     });
   });
 
-  test('scheduling again and cancelling use the same id', async () => {
+  test('scheduling again reuses the notification id', async () => {
     const { id } = (await scheduleReminder('19:30')).notification;
     expect((await scheduleReminder('08:00')).notification.id).toBe(id);
+  });
+
+  test('cancel uses the id of the scheduled notification', async () => {
+    const { id } = (await scheduleReminder('19:30')).notification;
     await phoneReminders.cancel();
     expect(notifee.cancelNotification).toHaveBeenCalledWith(id);
   });

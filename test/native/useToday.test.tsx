@@ -5,7 +5,7 @@ import { useToday } from '../../src/hooks/useToday';
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-04T23:59:00') }));
 afterEach(() => jest.useRealTimers());
 
-test('the date turns over at each midnight while the app is open', () => {
+test('the date changes at each midnight while the app is open', () => {
   const { result } = renderHook(useToday);
   expect(result.current).toBe('2027-01-04');
   act(() => jest.advanceTimersByTime(60_000));

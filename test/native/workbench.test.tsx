@@ -60,7 +60,7 @@ function startTyping() {
   emitKeyboardEvent('keyboardWillShow', 300);
 }
 
-test('the output pane gives way to the keyboard and then returns', () => {
+test('the output pane is hidden only while the keyboard is open', () => {
   renderWorkbench();
   startTyping();
   expect(screen.queryByRole('tab', { name: 'Output' })).toBeNull();

@@ -7,10 +7,9 @@ import { dismissUnreadableRows, useStorageStatus } from '../../state/storage/sto
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { CONTENT_COLUMN } from '../ui/Screen';
+import { BELOW_HEADER_OFFSET } from '../ui/ScreenHeader';
 
-const HEADER_HEIGHT = 64;
-
-/** Mounted for one run of failures, so after "Hide" it returns with the next run. */
+/** Unmounts after a successful write, so `isHidden` is reset for the next failure. */
 function FailedWriteNotice() {
   const [isHidden, setIsHidden] = useState(false);
   const [hasRetryFailed, setHasRetryFailed] = useState(false);
@@ -69,7 +68,7 @@ export function StorageNotice() {
   const { hasFailedWrite, hasFailedRead, unreadableRowCount } = useStorageStatus();
   const { top } = useSafeAreaInsets();
   return (
-    <View className={`absolute gap-2 ${CONTENT_COLUMN}`} style={{ top: top + HEADER_HEIGHT }}>
+    <View className={`absolute gap-2 ${CONTENT_COLUMN}`} style={{ top: top + BELOW_HEADER_OFFSET }}>
       {hasFailedWrite && <FailedWriteNotice />}
       {hasFailedRead && <FailedReadNotice />}
       {unreadableRowCount > 0 && <UnreadableRowsNotice rowCount={unreadableRowCount} />}

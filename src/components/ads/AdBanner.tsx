@@ -7,15 +7,12 @@ import { useDevice } from '../../services/device';
 import { useAdsAllowed } from '../../state/premiumStore';
 import { Icon } from '../ui/Icon';
 import { CONTENT_COLUMN } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { AdLabel } from './AdLabel';
 import { useOpenAdLink } from './useOpenAdLink';
 
 /** The only screens that may show a banner. */
 type BannerPlacement = 'path' | 'unit';
-
-// The banner is pinned, so larger text would crowd out the course.
-const MAX_BANNER_FONT_SCALE = 1.3;
 
 const REMOVE_ADS_OFFER: Creative = {
   id: 'remove-ads',
@@ -65,7 +62,7 @@ export function AdBanner({ placement }: { placement: BannerPlacement }) {
             variant="label"
             font="bold"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {banner.title}
           </Text>
@@ -73,7 +70,7 @@ export function AdBanner({ placement }: { placement: BannerPlacement }) {
             variant="caption"
             color="muted"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {banner.text}
           </Text>

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { FlatList, Text as Span, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { splitJsonSpans, type JsonSpan } from '../../../core/browser/json';
 import { formatStatus, type TextBody } from '../../../core/browser/responseBody';
 import { splitIntoChunks } from '../../../core/editor/outputChunks';
 import { codeColors } from '../../../core/php/codeColors';
+import { ColoredSpans } from '../code/ColoredSpans';
 import { highlightCode, type ColoredSpan } from '../code/highlight';
 import { Text } from '../ui/Text';
 import { StatusStrip } from './StatusStrip';
@@ -25,11 +26,7 @@ function highlightBody({ kind, text }: TextBody): ColoredSpan[] {
 export function BodyChunk(chunk: TextBody) {
   return (
     <Text selectable variant="code" color="codeText">
-      {highlightBody(chunk).map(({ text, color }, index) => (
-        <Span key={index} style={{ color }}>
-          {text}
-        </Span>
-      ))}
+      <ColoredSpans spans={highlightBody(chunk)} />
     </Text>
   );
 }

@@ -1,26 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../../../core/runner/limits';
-import { ErrorHelpCard } from '../editor/ErrorHelpCard';
-import type { FinishedRun, RunOutcome } from '../editor/runOutcome';
-import { Text } from '../ui/Text';
+import { ErrorHelpCard, type HelpActions } from '../editor/ErrorHelpCard';
+import {
+  OUTPUT_LIMIT_MESSAGE,
+  TIMEOUT_MESSAGE,
+  type FinishedRun,
+  type RunOutcome,
+} from '../editor/runOutcome';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { StatusStrip } from './StatusStrip';
 
-export interface HelpActions {
-  onGoToLine?: (line: number) => void;
-  onRepair?: () => void;
-}
-
 function summarizeProblem({ result, help }: FinishedRun): string | null {
-  if (result.timedOut) return `Stopped after ${TIME_LIMIT_MS / 1000} s`;
-  if (result.outputCapped) return `Output stopped at ${MAX_OUTPUT_BYTES / 1024} KB`;
+  if (result.timedOut) return TIMEOUT_MESSAGE;
+  if (result.outputCapped) return OUTPUT_LIMIT_MESSAGE;
   if (help) return result.exitOk ? 'PHP ran into a problem' : 'PHP stopped with an error';
   return result.stderr === '' ? null : 'PHP logged a message';
 }
 
 /**
  * Puts PHP's diagnostics over `children`, the response, which stays mounted beneath. They open
- * unasked after a fatal error; after a warning the response shows first.
+ * automatically after a fatal error; after a warning the response shows first.
  */
 export function ProblemPanel({
   outcome,
@@ -47,7 +46,12 @@ export function ProblemPanel({
             message={!isOpen && run.help ? run.help.title : summary}
           >
             <View className="h-11 justify-center pr-3">
-              <Text variant="caption" font="bold" color="info" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                font="bold"
+                color="info"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {isOpen ? 'Hide' : 'Show'}
               </Text>
             </View>

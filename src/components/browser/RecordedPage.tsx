@@ -7,7 +7,7 @@ import { splitIntoChunks } from '../../../core/editor/outputChunks';
 import type { Workspace } from '../../../core/runner/types';
 import { WindowDots } from '../code/CodeWindow';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { BodyChunk, BodyPlaceholder } from './BodyText';
 import { BrowserWindow } from './BrowserWindow';
 import { ExchangeDetails } from './ExchangeDetails';
@@ -73,7 +73,12 @@ function RecordedToolbar({ path }: { path: string }) {
     <View className="flex-1 flex-row items-center gap-3 pl-3 pr-1.5">
       <WindowDots />
       <View className="h-8 flex-1 justify-center rounded-md bg-card px-2.5">
-        <Text variant="label" color="body" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          color="body"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {formatAddress({ path, fragment: null })}
         </Text>
       </View>

@@ -5,11 +5,10 @@ import type { RecordedExchange } from '../../../core/course/lessonBlocks';
 import { formatCount } from '../../../core/format';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import type { Tone } from '../ui/tones';
 
 export const REQUEST_ROW_HEIGHT = 44;
-const MAX_FONT_SCALE = 1.3;
 
 /** A lesson's recording has no `result` or `cookies`. */
 export type ListedExchange = RecordedExchange & Partial<LoggedExchange>;
@@ -53,13 +52,13 @@ export function RequestRow({
       <Text
         variant="code"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="flex-1"
       >
         {requestLine}
       </Text>
       {result?.stderr ? <Icon name="warning" size={16} color="warning" weight="fill" /> : null}
-      <Text variant="codeSmall" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="codeSmall" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {cookieSummary}
       </Text>
       <Icon name="caretRight" size={16} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/icons';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { tones, type Tone } from '../ui/tones';
 
 interface StatusStripProps {
@@ -22,7 +22,7 @@ export function StatusStrip({ tone, icon, message, children }: StatusStripProps)
       <Text
         variant="caption"
         color="body"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="flex-1 px-2 py-1.5"
       >
         {message}

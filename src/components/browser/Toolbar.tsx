@@ -7,6 +7,7 @@ import { WindowDots } from '../code/CodeWindow';
 import { useDelayedFlag } from '../editor/useDelayedFlag';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
+import { MAX_COMPACT_FONT_SCALE } from '../ui/Text';
 import { VERBATIM_INPUT_PROPS } from '../ui/TextField';
 import type { Visit } from './useVisit';
 
@@ -31,7 +32,7 @@ function AddressField({
         inputMode="url"
         enterKeyHint="go"
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         value={typedText ?? address}
         onChangeText={setTypedText}
         onBlur={() => setTypedText(null)}

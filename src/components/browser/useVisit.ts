@@ -8,7 +8,7 @@ import { createFinishedRun, IDLE_OUTCOME, type RunOutcome } from '../editor/runO
 
 export type Visit = ReturnType<typeof useVisit>;
 
-/** The state behind a `PageView`. Cookies and files last until the next `start` or `reset`. */
+/** The state behind a `PageView`. Cookies and files last until `startVisit` or `resetVisit`. */
 export function useVisit() {
   const runner = usePhpRunner();
   const [snapshot, setSnapshot] = useState(EMPTY_VISIT);
@@ -24,10 +24,9 @@ export function useVisit() {
     ...snapshot,
     controller,
     outcome,
-    lastExchange: snapshot.exchanges.at(-1),
     /** Sends `requests` in order, or `GET /` if there are none. */
-    start: (script: string, workspace?: Workspace, requests?: RequestStep[]) =>
+    startVisit: (script: string, workspace?: Workspace, requests?: RequestStep[]) =>
       controller.start(script, workspace, requests),
-    reset: () => controller.reset(),
+    resetVisit: () => controller.reset(),
   };
 }

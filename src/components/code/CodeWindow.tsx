@@ -41,7 +41,7 @@ export function CodeWindow({
   );
 }
 
-/** Long lines scroll sideways, since wrapping would change what the code appears to say. */
+/** Long lines scroll horizontally, since a wrapped line would read as a line break. */
 export function CodeScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView

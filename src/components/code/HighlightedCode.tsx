@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Text as Span } from 'react-native';
 import { Text } from '../ui/Text';
 import { CodeScroll } from './CodeWindow';
+import { ColoredSpans } from './ColoredSpans';
 import { highlightCode } from './highlight';
 
 interface HighlightedCodeProps {
@@ -33,11 +33,7 @@ export const HighlightedCode = memo(function HighlightedCode({
         </Text>
       )}
       <Text variant="code" color="codeText">
-        {highlightCode(trimmedCode, language).map(({ text, color }, index) => (
-          <Span key={index} style={{ color }}>
-            {text}
-          </Span>
-        ))}
+        <ColoredSpans spans={highlightCode(trimmedCode, language)} />
       </Text>
     </CodeScroll>
   );

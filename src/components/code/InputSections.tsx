@@ -6,12 +6,12 @@ import { Text } from '../ui/Text';
 import { TextSection } from './CodeWindow';
 import { HighlightedCode } from './HighlightedCode';
 
-/** A longer file starts folded, so that the output stays near the script. */
-const MAX_UNFOLDED_LINES = 12;
+/** A longer file starts collapsed, so that the output stays near the script. */
+const MAX_EXPANDED_LINE_COUNT = 12;
 
 function FileSection({ fileName, text }: { fileName: string; text: string }) {
   const [isExpanded, setIsExpanded] = useState(
-    text.trimEnd().split('\n').length <= MAX_UNFOLDED_LINES,
+    text.trimEnd().split('\n').length <= MAX_EXPANDED_LINE_COUNT,
   );
   return (
     <View className="border-t border-code-key">
@@ -32,7 +32,7 @@ function FileSection({ fileName, text }: { fileName: string; text: string }) {
   );
 }
 
-/** What a script is given, as strips of a CodeWindow. */
+/** A script's `stdin` and `workspace`, as sections of a CodeWindow. */
 export function InputSections({
   stdin,
   workspace = {},

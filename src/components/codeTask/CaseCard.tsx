@@ -6,7 +6,7 @@ import type { CaseResult } from '../../../core/grading/types';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { LabelledText, OutputComparison } from './OutputComparison';
+import { LabeledText, OutputComparison } from './OutputComparison';
 
 const CASE_STATES = {
   pending: { label: '', icon: 'circle', color: 'muted' },
@@ -31,9 +31,9 @@ function CaseDetails({ testCase, result }: CaseProps) {
         </Text>
       ) : null}
       {inputs.map(({ label, text }) => (
-        <LabelledText key={label} label={label}>
+        <LabeledText key={label} label={label}>
           {text}
-        </LabelledText>
+        </LabeledText>
       ))}
       {expectedOutput !== null && (
         <OutputComparison
@@ -47,11 +47,11 @@ function CaseDetails({ testCase, result }: CaseProps) {
         const { request, expected } = stepResult ?? step;
         return (
           <View key={index} className="gap-1.5">
-            <LabelledText
+            <LabeledText
               label={`Request ${index + 1}${stepResult ? ` · ${CASE_STATES[stepResult.status].label}` : ''}`}
             >
               {request}
-            </LabelledText>
+            </LabeledText>
             <OutputComparison
               expected={expected}
               result={stepResult?.status === 'failed' ? stepResult : undefined}
@@ -63,10 +63,14 @@ function CaseDetails({ testCase, result }: CaseProps) {
   );
 }
 
-/** A featured case is expanded until the learner says otherwise. */
-export function CaseCard({ testCase, result, isFeatured }: CaseProps & { isFeatured: boolean }) {
+/** `isExpandedByDefault` applies until the learner toggles the card. */
+export function CaseCard({
+  testCase,
+  result,
+  isExpandedByDefault,
+}: CaseProps & { isExpandedByDefault: boolean }) {
   const [expandedOverride, setExpandedOverride] = useState<boolean | null>(null);
-  const isExpanded = expandedOverride ?? isFeatured;
+  const isExpanded = expandedOverride ?? isExpandedByDefault;
   const { label, icon, color } = CASE_STATES[result?.status ?? 'pending'];
   return (
     <Card border={result?.status === 'failed' && isExpanded ? 'error' : 'divider'}>

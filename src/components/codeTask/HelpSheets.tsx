@@ -8,7 +8,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { CodeTask } from './useCodeTask';
 
-/** Every item must be done to open the next unit, so a stuck learner needs a way forward. */
+/** The solution is offered after this many attempts, since the next unit requires every item. */
 const ATTEMPTS_BEFORE_SOLUTION = 3;
 
 interface HelpSheetProps {

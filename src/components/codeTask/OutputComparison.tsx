@@ -7,10 +7,10 @@ import { splitAtDifference } from './splitAtDifference';
 
 /** Two columns of this many characters fit a small phone. */
 const MAX_SIDE_BY_SIDE_LENGTH = 14;
-/** A runaway loop prints 64 KB; the comparison needs only the start of it. */
+/** Characters of `actual` shown beyond the length of `expected`; `actual` can hold 64 KB. */
 const MAX_EXTRA_LENGTH = 1200;
 
-export function LabelledText({ label, children }: { label: string; children: ReactNode }) {
+export function LabeledText({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View className="gap-0.5">
       <Text variant="overline" color="muted">
@@ -55,17 +55,15 @@ export function OutputComparison({ expected, result, difference }: OutputCompari
   return (
     <View className={`gap-2 ${isSideBySide ? 'flex-row' : ''}`}>
       <View className={`bg-accent-tint ${boxClasses}`}>
-        <LabelledText label="Expected">
+        <LabeledText label="Expected">
           {renderOutput(expected, difference, 'text-accent')}
-        </LabelledText>
+        </LabeledText>
       </View>
       {result && result.status !== 'notRun' && (
         <View
           className={`${result.status === 'passed' ? 'bg-raised' : 'bg-error-tint'} ${boxClasses}`}
         >
-          <LabelledText label="Yours">
-            {renderOutput(actual, difference, 'text-error')}
-          </LabelledText>
+          <LabeledText label="Yours">{renderOutput(actual, difference, 'text-error')}</LabeledText>
         </View>
       )}
     </View>

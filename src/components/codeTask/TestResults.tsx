@@ -15,7 +15,7 @@ export function TestResults({
 }) {
   const { firstFailure, help, testCases, caseResults, grade, isGrading, runnerMessage } = task;
   const isPhpStarting = useRunnerStatus() === 'starting';
-  const featuredCase = grade || isGrading ? firstFailure?.testCase : testCases[0];
+  const expandedCase = grade || isGrading ? firstFailure?.testCase : testCases[0];
   return (
     <>
       {isGrading && isPhpStarting && (
@@ -40,7 +40,7 @@ export function TestResults({
           key={testCase.id}
           testCase={testCase}
           result={caseResults[index]}
-          isFeatured={testCase === featuredCase}
+          isExpandedByDefault={testCase === expandedCase}
         />
       ))}
     </>

@@ -4,7 +4,8 @@ import type { CodeQuestion, Item } from '../../../core/course/types';
 import { buildCaseOptions } from '../../../core/grading/caseOptions';
 import { gradeCode } from '../../../core/grading/gradeCode';
 import type { CaseResult, CodeGrade } from '../../../core/grading/types';
-import { explainRun, type ErrorHelp } from '../../../core/help/explainRun';
+import { explainRun } from '../../../core/help/explainRun';
+import type { ErrorHelp } from '../../../core/help/types';
 import { repairTypography } from '../../../core/help/typography';
 import { RunnerError } from '../../../core/runner/runnerError';
 import { useItemFlow } from '../../hooks/useItemFlow';
@@ -69,7 +70,7 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
   );
 
   async function gradeCurrentCode(): Promise<void> {
-    workbench.stop();
+    workbench.stopRun();
     const code = await workbench.readCode();
     setSubmission({ ...NO_SUBMISSION, code, isGrading: true });
     try {

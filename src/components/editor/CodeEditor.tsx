@@ -5,15 +5,14 @@ import { useDevice } from '../../services/device';
 import { subscribeToKeyboardDismissal } from '../../services/dismissKeyboard';
 import type { WebFrameHandle } from '../../services/webFrame';
 import { useLearnerStore } from '../../state/learnerStore';
+import { MAX_COMPACT_FONT_SCALE } from '../ui/Text';
 import type { EditorController } from './editorController';
-
-const MAX_FONT_SCALE = 1.3;
 
 export function CodeEditor({ editor }: { editor: EditorController }) {
   const { WebFrame } = useDevice();
   const frameRef = useRef<WebFrameHandle>(null);
   const crashCount = useStore(editor.store, state => state.crashCount);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const fontSize = useLearnerStore(state => state.profile.fontSize) * fontScale;
 
   useEffect(() => editor.sendRequest({ type: 'setFontSize', fontSize }), [editor, fontSize]);

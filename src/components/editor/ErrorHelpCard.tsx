@@ -9,7 +9,7 @@ import { course } from '../../services/course';
 import { Markdown } from '../markdown/Markdown';
 import { Text } from '../ui/Text';
 
-interface HelpActions {
+export interface HelpActions {
   onGoToLine?: (line: number) => void;
   onRepair?: () => void;
 }

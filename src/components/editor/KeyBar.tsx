@@ -7,10 +7,8 @@ import { codeColors } from '../../../core/php/codeColors';
 import { useDevice } from '../../services/device';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/icons';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import type { EditorController } from './editorController';
-
-const MAX_FONT_SCALE = 1.3;
 
 const COMMAND_KEYS: Record<EditorCommand, { label: string; icon: IconName }> = {
   undo: { label: 'Undo typing', icon: 'arrowUUpLeft' },
@@ -98,7 +96,7 @@ function EditingKeys({ editor }: { editor: EditorController }) {
           >
             <Text
               variant="code"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={{ color: COMPLETION_COLORS[completion.kind] }}
             >
               {completion.text}
@@ -137,7 +135,7 @@ export const KeyBar = memo(function KeyBar({ editor }: { editor: EditorControlle
               variant="heading"
               font="mono"
               color="onPrimary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {getKeyLabel(key)}
             </Text>

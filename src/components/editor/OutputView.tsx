@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native';
 import { splitIntoChunks } from '../../../core/editor/outputChunks';
-import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../../../core/runner/limits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRunnerStatus } from '../../services/runner/runnerContext';
 import { useTheme } from '../../theme/theme';
@@ -9,7 +8,7 @@ import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ErrorHelpCard } from './ErrorHelpCard';
-import type { FinishedRun } from './runOutcome';
+import { OUTPUT_LIMIT_MESSAGE, TIMEOUT_MESSAGE, type FinishedRun } from './runOutcome';
 import type { WorkbenchModel } from './useWorkbench';
 
 const ANNOUNCED_LENGTH = 200;
@@ -50,8 +49,8 @@ function FinishedOutput({
 
   const problems = (
     <View className="gap-2.5 pb-1">
-      {timedOut && <LimitNote text={`Stopped after ${TIME_LIMIT_MS / 1000} s`} />}
-      {outputCapped && <LimitNote text={`Output stopped at ${MAX_OUTPUT_BYTES / 1024} KB`} />}
+      {timedOut && <LimitNote text={TIMEOUT_MESSAGE} />}
+      {outputCapped && <LimitNote text={OUTPUT_LIMIT_MESSAGE} />}
       <ErrorHelpCard
         help={help}
         stderr={stderr}

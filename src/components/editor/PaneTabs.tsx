@@ -1,9 +1,8 @@
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 export type PaneTab = 'custom' | 'output' | 'input' | 'page' | 'files';
 
-const MAX_FONT_SCALE = 1.3;
 /** With more tabs, the status moves up beside the handle, or it would hide the last one. */
 const MAX_TABS_BESIDE_STATUS = 4;
 
@@ -41,7 +40,7 @@ export function PaneTabs({ tabs, selectedTab, status, onSelect }: PaneTabsProps)
                     variant="label"
                     font={isSelected ? 'bold' : 'regular'}
                     color={isSelected ? 'accent' : 'muted'}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                   >
                     {label}
                   </Text>
@@ -55,7 +54,7 @@ export function PaneTabs({ tabs, selectedTab, status, onSelect }: PaneTabsProps)
         <Text
           variant="caption"
           color="muted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className={
             tabs.length > MAX_TABS_BESIDE_STATUS ? 'absolute -top-3 right-4' : 'shrink-0 pb-1 pr-4'
           }

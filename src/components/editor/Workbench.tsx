@@ -12,13 +12,13 @@ import { formatRunTime } from './runOutcome';
 import type { WorkbenchModel } from './useWorkbench';
 import { isWorkspaceEmpty, WorkspaceView } from './WorkspaceView';
 
-/** What the pane leaves for a few lines of code. */
+/** The minimum height of the editor above the pane: a few lines of code. */
 const RESERVED_HEIGHT = 100;
 /** The same while typing with a hardware keyboard: two rows of keys and five lines. */
 const RESERVED_EDITING_HEIGHT = 240;
 /** Below this height there is no room for the pane while the learner types. */
 const MIN_SPLIT_HEIGHT = 320;
-/** With less than this above the pane, the key bar waits until the learner types. */
+/** With less editor height than this, the key bar shows only while `isEditing`. */
 const MIN_HEIGHT_FOR_IDLE_KEY_BAR = 200;
 
 interface WorkbenchProps {
@@ -93,7 +93,7 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
             >
               <PageView
                 visit={visit}
-                onOpenPage={workbench.run}
+                onOpenPage={workbench.startRun}
                 onGoToLine={workbench.goToLine}
                 onRepair={workbench.repairCode}
               />

@@ -1,7 +1,11 @@
 import { explainRun } from '../../../core/help/explainRun';
 import type { ErrorHelp } from '../../../core/help/types';
+import { MAX_OUTPUT_BYTES, TIME_LIMIT_MS } from '../../../core/runner/limits';
 import type { RunnerError } from '../../../core/runner/runnerError';
 import type { RunResult } from '../../../core/runner/types';
+
+export const TIMEOUT_MESSAGE = `Stopped after ${TIME_LIMIT_MS / 1000} s`;
+export const OUTPUT_LIMIT_MESSAGE = `Output stopped at ${MAX_OUTPUT_BYTES / 1024} KB`;
 
 export interface FinishedRun {
   status: 'finished';

@@ -10,7 +10,7 @@ export function useScriptRun() {
   const [outcome, setOutcome] = useState(IDLE_OUTCOME);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function start(code: string, options: ScriptOptions): Promise<void> {
+  async function runScript(code: string, options: ScriptOptions): Promise<void> {
     setIsRunning(true);
     try {
       setOutcome(createFinishedRun(code, await runner.run(code, options), options.setupCode));
@@ -22,5 +22,5 @@ export function useScriptRun() {
     }
   }
 
-  return { outcome, isRunning, start, reset: () => setOutcome(IDLE_OUTCOME) };
+  return { outcome, isRunning, runScript, clearOutcome: () => setOutcome(IDLE_OUTCOME) };
 }

@@ -26,7 +26,7 @@ export interface WorkbenchOptions {
   scriptOptions?: ScriptOptions;
   /** When given, Run treats the code as a web page and starts its visit with these requests. */
   requests?: RequestStep[];
-  /** Whether code that looks like a web page runs as one. The course says which of its code is. */
+  /** Whether code that matches `isWebPage` runs as a page. Course code uses `requests` instead. */
   detectsWebPages?: boolean;
   initialTab?: PaneTab;
   startsCollapsed?: boolean;
@@ -73,16 +73,16 @@ export function useWorkbench({
     const code = await editor.readCode();
     if (shouldRunAsPage(code)) {
       selectTab('page');
-      script.reset();
-      await visit.start(code, scriptOptions.workspace, requests);
+      script.clearOutcome();
+      await visit.startVisit(code, scriptOptions.workspace, requests);
     } else {
       selectTab('output');
-      visit.reset();
-      await script.start(code, { ...scriptOptions, stdin: normalizeCode(stdin) });
+      visit.resetVisit();
+      await script.runScript(code, { ...scriptOptions, stdin: normalizeCode(stdin) });
     }
   }
 
-  function run(): void {
+  function startRun(): void {
     if (isRunPending.current) return;
     isRunPending.current = true;
     void runCode().finally(() => {
@@ -90,7 +90,7 @@ export function useWorkbench({
     });
   }
 
-  function stop(): void {
+  function stopRun(): void {
     if (isRunning) runner.stop();
   }
 
@@ -109,13 +109,13 @@ export function useWorkbench({
 
   function repairCode(): void {
     editor.replaceCode(repairTypography(editor.store.getState().code));
-    run();
+    startRun();
   }
 
   function clearResults(): void {
-    stop();
-    script.reset();
-    visit.reset();
+    stopRun();
+    script.clearOutcome();
+    visit.resetVisit();
     if (pane.tab === 'page') pane.showTab('output');
   }
 
@@ -128,8 +128,8 @@ export function useWorkbench({
     [editor],
   );
 
-  // A script left running would hold up the next screen's first run.
-  const handleUnmount = useEffectEvent(stop);
+  // A script left running would block the next screen's first run.
+  const handleUnmount = useEffectEvent(stopRun);
   useEffect(() => () => handleUnmount(), []);
 
   useEffect(() => {
@@ -146,16 +146,15 @@ export function useWorkbench({
     workspace: scriptOptions.workspace ?? {},
     isReady,
     isEditing,
-    isRunning,
     canStop,
-    run,
-    stop,
+    startRun,
+    stopRun,
     setStdin,
     selectTab,
     replaceCode,
     repairCode,
     readCode: () => editor.readCode(),
-    reset: () => replaceCode(starterCode, 'Code reset'),
+    resetCode: () => replaceCode(starterCode, 'Code reset'),
     markLine: (line: number | null) => editor.sendRequest({ type: 'markLine', line }),
     goToLine: (line: number) => editor.sendRequestWithFocus({ type: 'goToLine', line }),
   };

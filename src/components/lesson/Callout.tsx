@@ -17,7 +17,7 @@ export function Callout({ kind, children }: { kind: CalloutKind; children: React
   const { title, icon, tone } = CALLOUTS[kind];
   const { color, background } = tones[tone];
   return (
-    // The negative margin wins back most of the width that the padding takes from nested code.
+    // The negative margin offsets most of the padding, so that nested code keeps its width.
     <View className={`-mx-2 gap-3 rounded-xl p-3 ${background}`}>
       <View className="-mb-1.5 flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color={color} weight="fill" />

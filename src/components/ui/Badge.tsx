@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { tones, type Tone } from './tones';
 
 export function Badge({
@@ -17,7 +17,12 @@ export function Badge({
   return (
     <View className={`flex-row items-center gap-1 rounded-md px-2.5 py-1 ${background}`}>
       {icon && <Icon name={icon} size={14} color={color} weight="fill" />}
-      <Text variant="caption" font="bold" color={color} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        font="bold"
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {text}
       </Text>
     </View>

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { useBackOverride } from '../../hooks/useBackOverride';
 import { IconButton } from './IconButton';
 import { CONTENT_COLUMN } from './Screen';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
+
+/** The header's height plus a gap, for positioning a notice below it. */
+export const BELOW_HEADER_OFFSET = 64;
 
 const leadingButtons = {
   back: { icon: 'caretLeft', label: 'Back' },
@@ -46,7 +49,7 @@ export function ScreenHeader({
         role="heading"
         variant={leading ? 'heading' : 'display'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="flex-1 pr-2"
       >
         {title}

@@ -8,13 +8,15 @@ import {
   type TextVariant,
 } from '../../theme/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   font?: FontName;
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For text in bars, badges and other containers of limited height. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export function Text({ variant = 'body', color = 'strong', font, style, ...props }: TextProps) {
   const { colors } = useTheme();

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FadeIn } from '../../animations/FadeIn';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { BELOW_HEADER_OFFSET } from './ScreenHeader';
 import { Text } from './Text';
 
 interface Toast {
@@ -13,7 +14,6 @@ interface Toast {
 
 const DURATION_MS = 2500;
 const DURATION_WITH_ACTION_MS = 8000;
-const HEADER_HEIGHT = 64;
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -21,7 +21,7 @@ export function showToast(message: string, action?: Toast['action']): void {
   useToastStore.setState({ toast: { message, action } });
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
@@ -38,7 +38,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.container, { top: top + HEADER_HEIGHT }]}>
+    <View style={[styles.container, { top: top + BELOW_HEADER_OFFSET }]}>
       <FadeIn key={message}>
         <View
           role="status"

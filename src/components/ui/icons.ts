@@ -1,11 +1,6 @@
-import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
-import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
-import { TerminalWindowIcon } from 'phosphor-react-native/src/icons/TerminalWindow';
-import { FileCodeIcon } from 'phosphor-react-native/src/icons/FileCode';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
-import { ArrowElbowDownRightIcon } from 'phosphor-react-native/src/icons/ArrowElbowDownRight';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
@@ -15,7 +10,6 @@ import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
-import { BracketsCurlyIcon } from 'phosphor-react-native/src/icons/BracketsCurly';
 import { BracketsSquareIcon } from 'phosphor-react-native/src/icons/BracketsSquare';
 import { BrowserIcon } from 'phosphor-react-native/src/icons/Browser';
 import { BugIcon } from 'phosphor-react-native/src/icons/Bug';
@@ -32,16 +26,14 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CodeIcon } from 'phosphor-react-native/src/icons/Code';
-import { CookieIcon } from 'phosphor-react-native/src/icons/Cookie';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import { CubeIcon } from 'phosphor-react-native/src/icons/Cube';
 import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { ExamIcon } from 'phosphor-react-native/src/icons/Exam';
 import { FileIcon } from 'phosphor-react-native/src/icons/File';
+import { FileCodeIcon } from 'phosphor-react-native/src/icons/FileCode';
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import { FlagCheckeredIcon } from 'phosphor-react-native/src/icons/FlagCheckered';
@@ -55,7 +47,6 @@ import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
@@ -92,14 +83,9 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 
 // One import per icon: the package's index would double the size of the bundle.
 export const icons = {
-  wrench: WrenchIcon,
-  timer: TimerIcon,
-  terminalWindow: TerminalWindowIcon,
-  fileCode: FileCodeIcon,
   arrowClockwise: ArrowClockwiseIcon,
   arrowCounterClockwise: ArrowCounterClockwiseIcon,
   arrowDown: ArrowDownIcon,
-  arrowElbowDownRight: ArrowElbowDownRightIcon,
   arrowLeft: ArrowLeftIcon,
   arrowRight: ArrowRightIcon,
   arrowSquareOut: ArrowSquareOutIcon,
@@ -109,7 +95,6 @@ export const icons = {
   arrowsClockwise: ArrowsClockwiseIcon,
   bell: BellIcon,
   bookOpen: BookOpenIcon,
-  bracketsCurly: BracketsCurlyIcon,
   bracketsSquare: BracketsSquareIcon,
   browser: BrowserIcon,
   bug: BugIcon,
@@ -126,16 +111,14 @@ export const icons = {
   cloudCheck: CloudCheckIcon,
   cloudSlash: CloudSlashIcon,
   code: CodeIcon,
-  cookie: CookieIcon,
   copy: CopyIcon,
   crown: CrownIcon,
   cube: CubeIcon,
   database: DatabaseIcon,
-  dotsThree: DotsThreeIcon,
   downloadSimple: DownloadSimpleIcon,
-  envelopeSimple: EnvelopeSimpleIcon,
   exam: ExamIcon,
   file: FileIcon,
+  fileCode: FileCodeIcon,
   filePdf: FilePdfIcon,
   fire: FireIcon,
   flagCheckered: FlagCheckeredIcon,
@@ -149,7 +132,6 @@ export const icons = {
   lightbulb: LightbulbIcon,
   listChecks: ListChecksIcon,
   lockSimple: LockSimpleIcon,
-  magicWand: MagicWandIcon,
   magnifyingGlass: MagnifyingGlassIcon,
   minus: MinusIcon,
   minusCircle: MinusCircleIcon,

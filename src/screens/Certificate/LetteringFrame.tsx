@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 import type { LetteringReply, LetteringRequest } from '../../../core/certificate/lettering';
+import { HiddenWebFrame } from '../../components/ui/HiddenWebFrame';
 import type { RequestLettering } from '../../services/certificate/certificateBuilder';
-import { useDevice } from '../../services/device';
 import type { WebFrameHandle } from '../../services/webFrame';
 
 const REPLY_TIMEOUT_MS = 20_000;
@@ -29,7 +28,6 @@ export function useLetteringJobs(): { jobs: LetteringJob[]; requestLettering: Re
 
 /** An invisible WebView that settles one job. */
 export function LetteringFrame({ job }: { job: LetteringJob }) {
-  const { WebFrame } = useDevice();
   const frameRef = useRef<WebFrameHandle>(null);
 
   useEffect(() => {
@@ -41,18 +39,13 @@ export function LetteringFrame({ job }: { job: LetteringJob }) {
   }, [job]);
 
   return (
-    <View
-      aria-hidden
-      className="pointer-events-none absolute left-0 top-0 h-px w-px overflow-hidden"
-    >
-      <WebFrame
-        ref={frameRef}
-        page="lettering"
-        accessibilityLabel="Certificate lettering"
-        onLoad={() => frameRef.current?.postMessage(JSON.stringify(job.request))}
-        onMessage={text => job.resolve(JSON.parse(text) as LetteringReply)}
-        onCrash={() => job.reject(new Error('The process of the lettering page ended.'))}
-      />
-    </View>
+    <HiddenWebFrame
+      ref={frameRef}
+      page="lettering"
+      accessibilityLabel="Certificate lettering"
+      onLoad={() => frameRef.current?.postMessage(JSON.stringify(job.request))}
+      onMessage={text => job.resolve(JSON.parse(text) as LetteringReply)}
+      onCrash={() => job.reject(new Error('The process of the lettering page ended.'))}
+    />
   );
 }

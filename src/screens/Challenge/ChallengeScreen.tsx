@@ -75,9 +75,11 @@ function Challenge({ challenge, question }: { challenge: ChallengeItem; question
       }
     >
       <ItemHeader item={challenge} title={challenge.title}>
-        {isTyping && <IconButton icon="play" label="Run" color="accent" onPress={workbench.run} />}
+        {isTyping && (
+          <IconButton icon="play" label="Run" color="accent" onPress={workbench.startRun} />
+        )}
         {section === 'code' && (
-          <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
+          <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
         )}
       </ItemHeader>
       <View className={`${CONTENT_COLUMN} pb-2.5`}>

@@ -60,7 +60,7 @@ export function EditorScreen() {
       <ScreenHeader title="Editor" fullWidth>
         <IconButton icon="folderOpen" label="Snippets" onPress={openSnippets} />
         <IconButton icon="floppyDisk" label="Save snippet" onPress={openSaveSheet} />
-        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
+        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
         <RunButton workbench={workbench} />
       </ScreenHeader>
       {openedSnippet && <SnippetTitleBar openedSnippet={openedSnippet} />}

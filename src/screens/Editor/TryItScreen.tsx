@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { findExample } from '../../../core/course/examples';
+import { getExample } from '../../../core/course/examples';
 import { RunButton } from '../../components/editor/RunButton';
 import { useWorkbench } from '../../components/editor/useWorkbench';
 import { Workbench } from '../../components/editor/Workbench';
@@ -18,7 +18,7 @@ import { SaveSnippetSheet } from '../Snippets/SaveSnippetSheet';
 const WORKSPACE_NOTE = 'A snippet keeps the code only, without this example’s files and database.';
 
 export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
-  const { lesson, example } = findExample(course, route.params.exampleId);
+  const { lesson, example } = getExample(course, route.params.exampleId);
   const draftKey = getDraftKey('example', example.id);
   const [hadDraft] = useState(() => getDraft(draftKey) !== null);
   const hasDraft = useDraftStore(state => draftKey in state.drafts);
@@ -39,7 +39,7 @@ export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
     <Screen>
       <ScreenHeader title={`Try it: ${lesson.title}`} leading="back" fullWidth>
         <IconButton icon="floppyDisk" label="Save snippet" onPress={openSaveSheet} />
-        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
+        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
         <RunButton workbench={workbench} />
       </ScreenHeader>
       {hadDraft && hasDraft && (

@@ -11,7 +11,8 @@ import { VerdictHeading } from '../../components/question/VerdictPanel';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { dismissKeyboard } from '../../services/dismissKeyboard';
-import { PresetVariables, TaskPanel } from './TaskPanel';
+import { PresetVariables } from './PresetVariables';
+import { TaskPanel } from './TaskPanel';
 
 export function CodeExercise({
   exercise,
@@ -22,13 +23,13 @@ export function CodeExercise({
 }) {
   const task = useCodeTask(exercise, question);
   const { workbench, grade, isTyping } = task;
-  const [isTaskFolded, setIsTaskFolded] = useState(false);
-  // The task and the output pane take turns, so that the editor keeps its room.
-  const isTaskExpanded = !isTaskFolded && !isTyping && !workbench.pane.isOpen;
+  const [isTaskCollapsed, setIsTaskCollapsed] = useState(false);
+  // The task and the output pane are never expanded together, to leave height for the editor.
+  const isTaskExpanded = !isTaskCollapsed && !isTyping && !workbench.pane.isOpen;
   const setupCode = task.testCases[0]?.setupCode;
 
   function toggleTask() {
-    setIsTaskFolded(isTaskExpanded);
+    setIsTaskCollapsed(isTaskExpanded);
     workbench.pane.setHeightFraction(0);
     dismissKeyboard();
   }
@@ -64,8 +65,10 @@ export function CodeExercise({
       }
     >
       <ItemHeader item={exercise} title={exercise.title}>
-        {isTyping && <IconButton icon="play" label="Run" color="accent" onPress={workbench.run} />}
-        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.reset} />
+        {isTyping && (
+          <IconButton icon="play" label="Run" color="accent" onPress={workbench.startRun} />
+        )}
+        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
       </ItemHeader>
       <TaskPanel prompt={question.prompt} isExpanded={isTaskExpanded} onToggle={toggleTask} />
       {setupCode ? <PresetVariables setupCode={setupCode} /> : null}

@@ -1,5 +1,4 @@
 import { Pressable, ScrollView, View } from 'react-native';
-import { HighlightedCode } from '../../components/code/HighlightedCode';
 import { Markdown } from '../../components/markdown/Markdown';
 import { splitPrompt } from '../../components/question/Prompt';
 import { Icon } from '../../components/ui/Icon';
@@ -37,25 +36,6 @@ export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
           <Markdown text={details} variant="label" />
         </ScrollView>
       )}
-    </View>
-  );
-}
-
-/** The variables that the first test presets, shown as if they were the lines above the script. */
-export function PresetVariables({ setupCode }: { setupCode: string }) {
-  return (
-    <View className="flex-row bg-code-panel">
-      <ScrollView
-        tabIndex={0}
-        persistentScrollbar
-        className="max-h-[92px] flex-1"
-        contentContainerClassName="pt-2.5"
-      >
-        <HighlightedCode code={setupCode} />
-      </ScrollView>
-      <Text variant="tiny" color="codeMuted" maxFontSizeMultiplier={1.2} className="px-3 pt-3">
-        Set for you
-      </Text>
     </View>
   );
 }

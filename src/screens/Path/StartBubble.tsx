@@ -9,20 +9,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Text } from '../../components/ui/Text';
 
-const BOB_DISTANCE = 4;
-const BOB_MS = 800;
+const OSCILLATION_DISTANCE = 4;
+const OSCILLATION_MS = 800;
 
 export function StartBubble() {
   const isFocused = useIsFocused();
   const offset = useSharedValue(0);
   useEffect(() => {
     offset.set(
-      isFocused ? withRepeat(withTiming(-BOB_DISTANCE, { duration: BOB_MS }), -1, true) : 0,
+      isFocused
+        ? withRepeat(withTiming(-OSCILLATION_DISTANCE, { duration: OSCILLATION_MS }), -1, true)
+        : 0,
     );
   }, [isFocused, offset]);
-  const bobStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return (
-    <Animated.View style={[styles.bubble, bobStyle]}>
+    <Animated.View style={[styles.bubble, offsetStyle]}>
       <View className="rounded-sm border border-accent bg-card px-2 py-0.5">
         <Text variant="tiny" font="bold" color="accent" maxFontSizeMultiplier={1.2}>
           Start

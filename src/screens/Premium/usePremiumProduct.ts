@@ -9,7 +9,6 @@ export function usePremiumProduct() {
     queryKey: ['products'],
     queryFn: () => billing.getProducts(),
     retry: false,
-    networkMode: 'always',
     // The price depends on the store account, which can change between visits.
     gcTime: 0,
   });

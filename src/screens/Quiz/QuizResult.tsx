@@ -20,10 +20,10 @@ function describeOutcome({
   results,
   previousBestScore,
 }: QuizOutcome): string {
-  const tally = `${correctCount} of ${results.length} correct`;
+  const scoreText = `${correctCount} of ${results.length} correct`;
   if (!passed)
-    return `${tally}. You need ${QUIZ_PASS_SCORE}%, and you can try as often as you like.`;
-  return score > previousBestScore ? `${tally}, your best so far.` : `${tally}.`;
+    return `${scoreText}. You need ${QUIZ_PASS_SCORE}%, and you can try as often as you like.`;
+  return score > previousBestScore ? `${scoreText}, your best so far.` : `${scoreText}.`;
 }
 
 interface QuizResultProps {

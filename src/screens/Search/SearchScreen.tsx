@@ -52,7 +52,6 @@ function SearchResults({ query }: { query: string }) {
     queryKey: ['search', query],
     queryFn: () => lessonSearch.search(query),
     placeholderData: keepPreviousData,
-    networkMode: 'always',
     structuralSharing: false,
   });
   useAnnouncement(results ? `${formatCount(results.length, 'lesson')} found` : null);

@@ -1,5 +1,6 @@
-import { Text as Span, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../../core/records';
+import { ColoredSpans } from '../../components/code/ColoredSpans';
 import { highlightCode } from '../../components/code/highlight';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup, ListRow } from '../../components/ui/ListGroup';
@@ -41,11 +42,7 @@ export function FontSizeSection() {
           color="codeText"
           style={{ fontSize, lineHeight: fontSize * PREVIEW_LINE_HEIGHT }}
         >
-          {highlightCode(PREVIEW_CODE, 'php').map(({ text, color }, index) => (
-            <Span key={index} style={{ color }}>
-              {text}
-            </Span>
-          ))}
+          <ColoredSpans spans={highlightCode(PREVIEW_CODE, 'php')} />
         </Text>
       </View>
     </ListGroup>

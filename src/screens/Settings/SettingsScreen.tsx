@@ -43,7 +43,7 @@ function AboutSection() {
       <ListRow
         icon="fileCode"
         label="Open-source licences"
-        onPress={() => navigation.navigate('Licences')}
+        onPress={() => navigation.navigate('Licenses')}
       />
       <ListRow icon="info" label="App version" value={appVersion} />
       <ListRow icon="bookOpen" label="Course version" value={String(course.contentVersion)} />

@@ -99,7 +99,7 @@ export function CodeStep({ sentCode, onResent, onBack, onSignedIn }: CodeStepPro
       ) : (
         <ResendButton
           sentCode={sentCode}
-          isCodeSpent={hasErrorCode(error, 'code_expired', 'too_many_attempts')}
+          isCodeUnusable={hasErrorCode(error, 'code_expired', 'too_many_attempts')}
           onSent={onResent}
         />
       )}

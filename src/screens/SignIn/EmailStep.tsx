@@ -32,28 +32,32 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
   const ownerEmail = useLearnerStore(state => state.account?.email);
   const [emailToConfirm, setEmailToConfirm] = useState<string | null>(null);
-  const sendCode = useSendCode(onSent);
+  const sendMutation = useSendCode(onSent);
   const { control, handleSubmit } = useForm({
     resolver: valibotResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
 
   const submitForm = handleSubmit(({ email }) => {
-    if (sendCode.isPending) return;
+    if (sendMutation.isPending) return;
     if (isOwnedByAnotherAddress(email)) setEmailToConfirm(email);
-    else sendCode.mutate(email);
+    else sendMutation.mutate(email);
   });
 
   function confirmEmail(email: string) {
     setEmailToConfirm(null);
-    sendCode.mutate(email);
+    sendMutation.mutate(email);
   }
 
   return (
     <SignInLayout
       {...(ownerEmail ? EXPIRED_TEXTS : GUEST_TEXTS)}
       footer={
-        <Button label="Send code" loading={sendCode.isPending} onPress={() => void submitForm()} />
+        <Button
+          label="Send code"
+          loading={sendMutation.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <Controller
@@ -71,12 +75,12 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
             value={field.value}
             onChangeText={text => {
               field.onChange(text);
-              if (sendCode.isError) sendCode.reset();
+              if (sendMutation.isError) sendMutation.reset();
             }}
             onSubmitEditing={() => void submitForm()}
             error={
               fieldState.error?.message ??
-              (sendCode.error ? getFailureMessage(sendCode.error) : undefined)
+              (sendMutation.error ? getFailureMessage(sendMutation.error) : undefined)
             }
           />
         )}

@@ -24,18 +24,18 @@ function useSecondsUntilResend(sentAt: number): number {
 interface ResendButtonProps {
   sentCode: SentCode;
   /** Skips the countdown, because the last code can no longer be used. */
-  isCodeSpent: boolean;
+  isCodeUnusable: boolean;
   onSent: (sentCode: SentCode) => void;
 }
 
-export function ResendButton({ sentCode, isCodeSpent, onSent }: ResendButtonProps) {
+export function ResendButton({ sentCode, isCodeUnusable, onSent }: ResendButtonProps) {
   const remainingSeconds = useSecondsUntilResend(sentCode.sentAt);
-  const sendCode = useSendCode(newCode => {
+  const sendMutation = useSendCode(newCode => {
     showToast('A new code is on its way.');
     onSent(newCode);
   });
 
-  if (remainingSeconds > 0 && !isCodeSpent) {
+  if (remainingSeconds > 0 && !isCodeUnusable) {
     return (
       <Text variant="label" color="muted" className="py-3 text-center">
         You can ask for a new code in {remainingSeconds} s
@@ -48,10 +48,12 @@ export function ResendButton({ sentCode, isCodeSpent, onSent }: ResendButtonProp
         label="Send a new code"
         tone="plain"
         size="small"
-        loading={sendCode.isPending}
-        onPress={() => sendCode.mutate(sentCode.email)}
+        loading={sendMutation.isPending}
+        onPress={() => sendMutation.mutate(sentCode.email)}
       />
-      {sendCode.error && <Notice tone="error" message={getFailureMessage(sendCode.error)} />}
+      {sendMutation.error && (
+        <Notice tone="error" message={getFailureMessage(sendMutation.error)} />
+      )}
     </>
   );
 }

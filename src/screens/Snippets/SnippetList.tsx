@@ -21,7 +21,7 @@ interface SnippetListProps {
 }
 
 /** Keeps only letters and digits, in lower case and without accents. */
-function toSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[^\p{L}\p{N}]/gu, '')
@@ -46,9 +46,9 @@ export function SnippetList({ onOpenStarter, ...rowActions }: SnippetListProps) 
   const snippets = useSnippets();
   const [query, setQuery] = useState('');
   const matchingSnippets = useMemo(() => {
-    const searchText = toSearchText(query);
+    const searchText = normalizeSearchText(query);
     return searchText
-      ? snippets?.filter(({ title }) => toSearchText(title).includes(searchText))
+      ? snippets?.filter(({ title }) => normalizeSearchText(title).includes(searchText))
       : snippets;
   }, [snippets, query]);
   const isSearchable = query !== '' || (snippets?.length ?? 0) >= MIN_SEARCHABLE_COUNT;

@@ -23,7 +23,7 @@ export function useTitleForm(defaultTitle: string) {
   return form;
 }
 
-/** Has no `maxLength`, which would cut a pasted title without a word. */
+/** Has no `maxLength`, which would silently truncate a pasted title. */
 export function TitleField({
   control,
   onSubmit,

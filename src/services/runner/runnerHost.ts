@@ -94,7 +94,7 @@ export function createRunnerHost(onStateChange: (state: RunnerHostState) => void
     if (runningJob) sendCommand(runningJob.job);
   }
 
-  /** Fails the running job or, if the page died before it took one, all that waited for it. */
+  /** Fails the running job or, if the page crashed with none running, every queued job. */
   function recoverFromCrash(): void {
     rejectJobs(runningJob ? [takeRunningJob()] : queue.splice(0), 'crashed');
     crashCount += 1;

@@ -21,7 +21,7 @@ export const useSessionStore = create<SessionState>(() => ({ token: null, isExpi
 
 let accountServices: AccountServices | null = null;
 
-/** Restoring and ending a session both clear the token, which the other would take for a 401. */
+/** Restoring and ending a session both clear the token, which the other would treat as a 401. */
 const runExclusively = createMutex();
 
 export function getAccountServices(): AccountServices {

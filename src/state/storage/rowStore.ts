@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
-import { getRetryDelay } from '../../services/sync/backoff';
+import { getRetryDelay } from '../../services/backoff';
 import { createMutex } from '../mutex';
 import { UNREADABLE_PREFIX } from './rowKeys';
 import { useStorageStatus } from './storageStatus';

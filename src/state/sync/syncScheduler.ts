@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import { getRetryDelay } from '../../services/sync/backoff';
+import { getRetryDelay } from '../../services/backoff';
 import { isUnauthorized, useSessionStore } from '../account/session';
 import { useLearnerStore } from '../learnerStore';
 import { queryClient } from '../queryClient';

@@ -148,7 +148,7 @@ export const screenTours = {
     await capture('premium-thanks', /^Done$/);
     await openScreen(page, 'Privacy');
     await capture('privacy', 'Privacy');
-    await openScreen(page, 'Licences');
+    await openScreen(page, 'Licenses');
     await capture('licences', 'GPL');
     await openScreen(page, 'SignIn');
     await requestCode(page, createEmail());

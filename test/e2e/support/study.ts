@@ -2,7 +2,7 @@ import { expect, getButton, getText } from './app';
 import { setEditorCode } from './editor';
 import { course } from './learner';
 
-export function getOption(page, option) {
+function getOption(page, option) {
   return page.getByTestId(`option:${option}`).filter({ visible: true });
 }
 

@@ -14,12 +14,12 @@ function getPartTone(labelIndex: number): Tone {
 
 export function AnatomyDiagram({ diagram }: { diagram: DiagramOfType<'anatomy'> }) {
   const { colors } = useTheme();
-  const labelledParts = diagram.parts.filter(part => part.label);
+  const labeledParts = diagram.parts.filter(part => part.label);
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap justify-center gap-y-2">
         {diagram.parts.map((part, index) => {
-          const labelIndex = labelledParts.indexOf(part);
+          const labelIndex = labeledParts.indexOf(part);
           const tone = getPartTone(labelIndex);
           return (
             <View key={index} className="max-w-full items-center gap-1">
@@ -42,7 +42,7 @@ export function AnatomyDiagram({ diagram }: { diagram: DiagramOfType<'anatomy'> 
         })}
       </View>
       <View className="gap-1.5">
-        {labelledParts.map((part, index) => (
+        {labeledParts.map((part, index) => (
           <View key={index} className="flex-row items-center gap-2">
             <NumberMarker number={index + 1} tone={getPartTone(index)} />
             <Text variant="label" color="body" className="flex-1">

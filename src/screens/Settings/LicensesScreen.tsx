@@ -71,7 +71,7 @@ function InterpreterCard({ onReadLicense }: { onReadLicense: () => void }) {
   );
 }
 
-export function LicencesScreen() {
+export function LicensesScreen() {
   const [openNotice, setOpenNotice] = useState<LicenseNotice | null>(null);
   return (
     <Screen>
