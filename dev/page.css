@@ -20,6 +20,10 @@ body,
 #app {
   height: 100%;
 }
+body {
+  /* Phones position glyphs without hinting. */
+  text-rendering: geometricPrecision;
+}
 #app {
   display: flex;
   flex-direction: column;
@@ -28,8 +32,8 @@ body,
 #app * {
   scrollbar-width: none;
 }
-#app input:focus,
-#app textarea:focus {
+input:focus,
+textarea:focus {
   outline: none;
 }
 #panel {

@@ -10,6 +10,8 @@ export type EditorRequest =
   /** Answered with `flushed`, which arrives after every `changed` event so far. */
   | { type: 'flush'; requestId: number }
   | { type: 'setFontSize'; fontSize: number }
+  /** Statements that run before the document; their variables are offered as completions. */
+  | { type: 'setSetupCode'; setupCode: string }
   | { type: 'insertSymbol'; key: SymbolKey }
   | { type: 'insertCompletion'; completion: Completion }
   | { type: 'runCommand'; command: EditorCommand }

@@ -75,9 +75,13 @@ test('acceptance 7: a lesson finished offline shows done on a second device', as
 
 test('acceptance 11: deleting my data returns to Welcome and removes the account', async ({
   page,
+  browser,
 }) => {
   const email = await startSignedIn(page, [firstLesson]);
-  await expectXp(page, 10);
+  const secondPage = await browser.newPage();
+  await openSignInFromWelcome(secondPage);
+  await signIn(secondPage, email);
+  await expectXp(secondPage, 10);
 
   await confirmDeletion(page);
   await getButton(page, 'Start learning').click();
@@ -88,6 +92,10 @@ test('acceptance 11: deleting my data returns to Welcome and removes the account
   await openScreen(page, 'SignIn');
   await submitCode(page, await requestCode(page, email));
   await expect(getText(page, 'There is no account for this address')).toBeVisible();
+
+  await secondPage.reload();
+  await expect(getText(secondPage, 'Please sign in again')).toBeVisible();
+  await secondPage.close();
 });
 
 test('a failed deletion shows an error and keeps the data', async ({ page }) => {

@@ -1,5 +1,13 @@
-import { expect, getButton, getText, openScreen, startLearning, test } from './support/app';
-import { expectEditorCode, setEditorCode } from './support/editor';
+import {
+  expect,
+  getButton,
+  getText,
+  openScreen,
+  startLearning,
+  test,
+  toggleDevSwitch,
+} from './support/app';
+import { expectEditorCode, getEditorContent, setEditorCode } from './support/editor';
 import { course } from './support/learner';
 import { answerQuestion, expectXp } from './support/study';
 
@@ -73,4 +81,30 @@ test('the code of an exercise survives a restart', async ({ page }) => {
   await page.reload();
   await page.getByRole('button', { name: /^Start · Fundamentals/ }).click();
   await expectEditorCode(page, '<?php // half done');
+});
+
+test('a preset variable is offered as a completion', async ({ page }) => {
+  await openExercise(page, PARCEL_EXERCISE_ID);
+  await setEditorCode(page, '<?php echo ');
+  await getEditorContent(page).pressSequentially('$f');
+  await getButton(page, /\$firstName/).click();
+  await expectEditorCode(page, '<?php echo $firstName');
+});
+
+test('Check stays in reach while the keyboard is open', async ({ page }) => {
+  await toggleDevSwitch(page, 'Soft keyboard');
+  await answerQuestion(page, await openExercise(page, PARCEL_EXERCISE_ID));
+  await expect(getButton(page, 'Hint')).toBeHidden();
+  await getButton(page, 'Check').click();
+  await expect(getText(page, /^Correct$/)).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({ page }) => {
+  await openExercise(page, PARCEL_EXERCISE_ID);
+  await getButton(page, 'Hint').click();
+  await page.getByRole('heading', { name: 'Hint' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 870, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

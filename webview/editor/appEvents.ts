@@ -8,6 +8,12 @@ import { getSyntaxContext } from './syntaxContext';
 
 export const sendEvent = sendToApp<EditorEvent>;
 
+let setupCode = '';
+
+export function setSetupCode(code: string): void {
+  setupCode = code;
+}
+
 /** Only typing offers completions, so that the keys stay in position while the caret is moved. */
 function getCompletionsAfter({ state, transactions }: ViewUpdate, code: string): Completion[] {
   const { head, empty } = state.selection.main;
@@ -15,7 +21,9 @@ function getCompletionsAfter({ state, transactions }: ViewUpdate, code: string):
     transaction =>
       transaction.isUserEvent('input.type') || transaction.isUserEvent('delete.backward'),
   );
-  return isTyping && empty ? getCompletions(code, head, getSyntaxContext(state, head)) : [];
+  return isTyping && empty
+    ? getCompletions(setupCode + code, setupCode.length + head, getSyntaxContext(state, head))
+    : [];
 }
 
 const reportUpdates = EditorView.updateListener.of(update => {

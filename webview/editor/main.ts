@@ -1,7 +1,7 @@
 import { EditorView } from '@codemirror/view';
 import type { EditorRequest } from '../../core/editor/messages';
 import { listenToApp } from '../bridge';
-import { sendEvent } from './appEvents';
+import { sendEvent, setSetupCode } from './appEvents';
 import { createEditorState } from './editorState';
 import {
   goToLine,
@@ -31,6 +31,8 @@ function handleRequest(request: EditorRequest): void {
     case 'setFontSize':
       document.body.style.fontSize = `${request.fontSize}px`;
       return view.requestMeasure();
+    case 'setSetupCode':
+      return setSetupCode(request.setupCode);
     case 'insertSymbol':
       insertSymbol(view, request.key);
       return view.focus();

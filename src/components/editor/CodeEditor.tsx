@@ -8,7 +8,13 @@ import { useLearnerStore } from '../../state/learnerStore';
 import { MAX_COMPACT_FONT_SCALE } from '../ui/Text';
 import type { EditorController } from './editorController';
 
-export function CodeEditor({ editor }: { editor: EditorController }) {
+export function CodeEditor({
+  editor,
+  setupCode,
+}: {
+  editor: EditorController;
+  setupCode?: string;
+}) {
   const { WebFrame } = useDevice();
   const frameRef = useRef<WebFrameHandle>(null);
   const crashCount = useStore(editor.store, state => state.crashCount);
@@ -19,6 +25,11 @@ export function CodeEditor({ editor }: { editor: EditorController }) {
 
   useEffect(() => subscribeToKeyboardDismissal(() => editor.blur()), [editor]);
 
+  function connectFrame() {
+    editor.connectFrame(frameRef.current, fontSize);
+    if (setupCode) editor.sendRequest({ type: 'setSetupCode', setupCode });
+  }
+
   return (
     <View className="flex-1 bg-code-background">
       <WebFrame
@@ -26,7 +37,7 @@ export function CodeEditor({ editor }: { editor: EditorController }) {
         ref={frameRef}
         page="editor"
         accessibilityLabel="Code editor"
-        onLoad={() => editor.connectFrame(frameRef.current, fontSize)}
+        onLoad={connectFrame}
         onMessage={text => editor.handleMessage(text)}
         onCrash={() => editor.handleCrash()}
       />

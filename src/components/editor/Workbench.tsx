@@ -55,7 +55,9 @@ export function Workbench({ workbench, customTab }: WorkbenchProps) {
       className="flex-1 overflow-hidden border-t border-code-key bg-code-background"
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
-      <View className="flex-1">{workbench.isReady && <CodeEditor editor={editor} />}</View>
+      <View className="flex-1">
+        {workbench.isReady && <CodeEditor editor={editor} setupCode={workbench.setupCode} />}
+      </View>
       {hasKeyBar && <KeyBar editor={editor} />}
       <ResizablePane
         height={paneHeight}

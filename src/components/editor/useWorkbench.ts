@@ -144,6 +144,7 @@ export function useWorkbench({
     visit,
     stdin,
     workspace: scriptOptions.workspace ?? {},
+    setupCode: scriptOptions.setupCode,
     isReady,
     isEditing,
     canStop,

@@ -56,7 +56,8 @@ export function Sunburst({ icon, size }: { icon: IconName; size: number }) {
               r={RADIUS}
               gradientUnits="userSpaceOnUse"
             >
-              <Stop offset={0.2} stopColor={colors.gold} stopOpacity={0.45} />
+              <Stop offset={0.3} stopColor={colors.gold} stopOpacity={0} />
+              <Stop offset={0.5} stopColor={colors.gold} stopOpacity={0.4} />
               <Stop offset={1} stopColor={colors.gold} stopOpacity={0} />
             </RadialGradient>
           </Defs>

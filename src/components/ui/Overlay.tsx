@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { ThemeRoot } from '../../theme/theme';
@@ -25,21 +26,24 @@ export function Overlay({ label, onClose, className, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <ThemeRoot>
-        <View
-          className={`flex-1 items-center bg-scrim ${className}`}
-          style={{ paddingTop: top + 16, paddingBottom: keyboardInset }}
-          onAccessibilityEscape={onClose}
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            className="absolute inset-0"
-          />
-          {children}
-        </View>
-      </ThemeRoot>
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <ThemeRoot>
+          <View
+            className={`flex-1 items-center bg-scrim ${className}`}
+            style={{ paddingTop: top + 16, paddingBottom: keyboardInset }}
+            onAccessibilityEscape={onClose}
+          >
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              className="absolute inset-0"
+            />
+            {children}
+          </View>
+        </ThemeRoot>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { SHEET_SPRING } from '../../animations/presets';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { FormScrollView } from './FormScrollView';
@@ -10,6 +12,8 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 400;
+const DRAG_THRESHOLD = 8;
+const DISMISS_DISTANCE = 80;
 
 interface SheetProps {
   title: string;
@@ -26,6 +30,16 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const offset = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => offset.set(withSpring(0, SHEET_SPRING)), [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const dragGesture = usePanGesture({
+    activeOffsetY: DRAG_THRESHOLD,
+    onUpdate: ({ translationY }) => {
+      offset.set(Math.max(0, translationY));
+    },
+    onDeactivate: () => {
+      if (offset.get() > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      else offset.set(withSpring(0, SHEET_SPRING));
+    },
+  });
   return (
     <Overlay label={title} onClose={onClose} className="justify-end overflow-hidden">
       <Animated.View style={[styles.container, slideStyle]}>
@@ -33,13 +47,17 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           className="shrink rounded-t-sheet border border-b-0 border-divider bg-panel"
           style={{ paddingBottom }}
         >
-          <View className="mt-2 h-1 w-10 self-center rounded-full bg-control" />
-          <View className="flex-row items-center pl-4 pr-1.5">
-            <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
-          </View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View className="mt-2 h-1 w-10 self-center rounded-full bg-control" />
+              <View className="flex-row items-center pl-4 pr-1.5">
+                <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
           <FormScrollView contentClassName="gap-3 px-4 pb-4 pt-1">{children}</FormScrollView>
           {footer ? <View className="gap-2.5 px-4 pb-4">{footer}</View> : null}
         </View>

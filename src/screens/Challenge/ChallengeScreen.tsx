@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { ChallengeItem, CodeQuestion } from '../../../core/course/types';
 import { CodeTaskFooter } from '../../components/codeTask/CodeTaskFooter';
+import { CodeTaskHeader } from '../../components/codeTask/CodeTaskHeader';
 import { TestResults } from '../../components/codeTask/TestResults';
 import { useCodeTask, type CodeTask } from '../../components/codeTask/useCodeTask';
-import { ItemHeader } from '../../components/course/ItemHeader';
 import { Workbench } from '../../components/editor/Workbench';
 import { Markdown } from '../../components/markdown/Markdown';
-import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { CONTENT_COLUMN, Screen, ScreenScroll } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -74,14 +73,7 @@ function Challenge({ challenge, question }: { challenge: ChallengeItem; question
         )
       }
     >
-      <ItemHeader item={challenge} title={challenge.title}>
-        {isTyping && (
-          <IconButton icon="play" label="Run" color="accent" onPress={workbench.startRun} />
-        )}
-        {section === 'code' && (
-          <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
-        )}
-      </ItemHeader>
+      <CodeTaskHeader item={challenge} task={task} canReset={section === 'code'} action={action} />
       <View className={`${CONTENT_COLUMN} pb-2.5`}>
         <SegmentedControl
           label="Challenge sections"

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { CodeQuestion, ExerciseItem } from '../../../core/course/types';
 import { CodeTaskFooter } from '../../components/codeTask/CodeTaskFooter';
+import { CodeTaskHeader } from '../../components/codeTask/CodeTaskHeader';
 import { TestResults } from '../../components/codeTask/TestResults';
 import { useCodeTask } from '../../components/codeTask/useCodeTask';
-import { ItemHeader } from '../../components/course/ItemHeader';
 import { Workbench } from '../../components/editor/Workbench';
 import { Markdown } from '../../components/markdown/Markdown';
 import { VerdictHeading } from '../../components/question/VerdictPanel';
-import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { PresetVariables } from './PresetVariables';
@@ -39,6 +38,7 @@ export function CodeExercise({
     task.runTests();
   }
 
+  const action = { label: 'Check', onPress: checkCode };
   const tests = (
     <ScrollView
       key={task.attemptCount}
@@ -54,24 +54,12 @@ export function CodeExercise({
   return (
     <Screen
       footer={
-        !isTyping && (
-          <CodeTaskFooter
-            task={task}
-            hints={[question.hint]}
-            canRun
-            action={{ label: 'Check', onPress: checkCode }}
-          />
-        )
+        !isTyping && <CodeTaskFooter task={task} hints={[question.hint]} canRun action={action} />
       }
     >
-      <ItemHeader item={exercise} title={exercise.title}>
-        {isTyping && (
-          <IconButton icon="play" label="Run" color="accent" onPress={workbench.startRun} />
-        )}
-        <IconButton icon="arrowCounterClockwise" label="Reset" onPress={workbench.resetCode} />
-      </ItemHeader>
+      <CodeTaskHeader item={exercise} task={task} canReset action={action} />
       <TaskPanel prompt={question.prompt} isExpanded={isTaskExpanded} onToggle={toggleTask} />
-      {setupCode ? <PresetVariables setupCode={setupCode} /> : null}
+      {setupCode ? <PresetVariables setupCode={setupCode} isCompact={isTyping} /> : null}
       <Workbench
         workbench={workbench}
         customTab={{

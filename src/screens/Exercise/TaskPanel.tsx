@@ -2,6 +2,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Markdown } from '../../components/markdown/Markdown';
 import { splitPrompt } from '../../components/question/Prompt';
 import { Icon } from '../../components/ui/Icon';
+import { CONTENT_COLUMN } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 
 interface TaskPanelProps {
@@ -19,7 +20,7 @@ export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
         aria-label={`Task: ${heading}`}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        className="min-h-11 flex-row items-center gap-2 px-4 pb-1 active:opacity-60"
+        className={`${CONTENT_COLUMN} min-h-11 flex-row items-center gap-2 pb-1 active:opacity-60`}
       >
         <View className="flex-1">
           <Markdown text={heading} variant={isExpanded ? 'title' : 'label'} color="strong" />
@@ -32,7 +33,11 @@ export function TaskPanel({ prompt, isExpanded, onToggle }: TaskPanelProps) {
         <Icon name={isExpanded ? 'caretUp' : 'caretDown'} size={18} color="accent" />
       </Pressable>
       {isExpanded && (
-        <ScrollView tabIndex={0} persistentScrollbar contentContainerClassName="px-4 pb-3">
+        <ScrollView
+          tabIndex={0}
+          persistentScrollbar
+          contentContainerClassName={`${CONTENT_COLUMN} pb-3`}
+        >
           <Markdown text={details} variant="label" />
         </ScrollView>
       )}
