@@ -16,6 +16,7 @@ import { AppearanceProvider } from './components/root/AppearanceProvider';
 import { KeyboardInsetProvider } from './components/root/KeyboardInsetProvider';
 import { StateLoader } from './components/root/StateLoader';
 import { RunnerProvider } from './components/runner/RunnerProvider';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { ToastHost } from './components/ui/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { StackParams } from './navigation/routes';
@@ -56,6 +57,7 @@ export function App({ device, navigationRef }: NavigationProps & { device: Devic
                 <ReminderScheduler />
                 <StorageNotice />
                 <ToastHost />
+                <DoubleTapGuard />
               </StateLoader>
             </KeyboardInsetProvider>
           </AppearanceProvider>

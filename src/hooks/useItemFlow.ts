@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { Item } from '../../core/course/types';
 import type { Attempt } from '../../core/progress/itemProgress';
 import { getItemAfter } from '../../core/progress/nextItem';
+import { showToast } from '../components/ui/Toast';
 import { ITEM_ROUTES, useAppNavigation, type Milestone } from '../navigation/routes';
 import { course } from '../services/course';
 import { useDevice } from '../services/device';
@@ -13,6 +14,7 @@ export function useOpenNextItem(): (item: Item) => void {
   const navigation = useAppNavigation();
   return item => {
     const nextItem = getItemAfter(course, getLearnerProgress(), item);
+    if (nextItem?.kind === 'lesson') showToast(`On to lesson ${nextItem.lessonNumber}`);
     if (nextItem) navigation.replace(ITEM_ROUTES[nextItem.kind], { itemId: nextItem.id });
     else navigation.popTo('Unit', { unitId: item.unitId });
   };

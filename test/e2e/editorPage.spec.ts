@@ -75,6 +75,7 @@ for (const [context, code, typedText, expected] of [
   ['an echo tag', '<p><?= ', 'strle', ['strlen']],
   ['a string', '<?php $name = 1; echo ', '"strle $n', ['$name']],
   ['a word of a string', '<?php echo ', '"strle', []],
+  ['an escape sequence', '<?php echo ', '"a\\n', []],
   ['a comment', '<?php // ', 'strle', []],
   ['HTML', '<?php ?><p>', 'strle', []],
 ]) {

@@ -108,3 +108,9 @@ test('dragging a sheet down closes it', async ({ page }) => {
   await page.mouse.up();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a double tap on Check leaves the verdict on screen', async ({ page }) => {
+  await answerQuestion(page, await openExercise(page, 'variables-gate-change'), false);
+  await getButton(page, 'Check').dblclick();
+  await expect(getText(page, /^Incorrect$/)).toBeVisible();
+});

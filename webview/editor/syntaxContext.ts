@@ -12,6 +12,7 @@ export function getSyntaxContext(state: EditorState, position: number): SyntaxCo
     case 'BlockComment':
       return 'text';
     case 'String':
+    case 'EscapeSequence':
     case 'HeredocString':
       return 'string';
     default:

@@ -38,7 +38,7 @@ export const INTEGRATION_RULES: HelpRule[] = [
   {
     message: /^\w+\((?<path>[^]*)\): Failed to open (?:stream|directory): No such file/,
     title: 'The file does not exist',
-    text: 'PHP found nothing at `{path}`. Check the name, and create the file or its folder first. Files do not last from one run to the next.',
+    text: 'PHP found nothing at `{path}`. Check the name and its folder. If the file may be missing, test with `is_file()` first. Files do not last from one run to the next.',
     lessonId: 'files-and-streams',
   },
   {

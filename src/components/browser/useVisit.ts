@@ -5,6 +5,7 @@ import type { RequestStep } from '../../../core/course/types';
 import type { Workspace } from '../../../core/runner/types';
 import { usePhpRunner } from '../../services/runner/runnerContext';
 import { createFinishedRun, IDLE_OUTCOME, type RunOutcome } from '../editor/runOutcome';
+import { showToast } from '../ui/Toast';
 
 export type Visit = ReturnType<typeof useVisit>;
 
@@ -20,13 +21,19 @@ export function useVisit() {
     return code !== null && result ? createFinishedRun(code, result) : IDLE_OUTCOME;
   }, [code, result, error]);
 
+  /** Sends `requests` in order, or `GET /` if there are none. */
+  function startVisit(script: string, workspace?: Workspace, requests?: RequestStep[]) {
+    const hasPostedData = snapshot.exchanges.some(({ request }) => request.method !== 'GET');
+    if (hasPostedData && !requests)
+      showToast('Run starts a new visit, with no session, files or saved rows.');
+    return controller.start(script, workspace, requests);
+  }
+
   return {
     ...snapshot,
     controller,
     outcome,
-    /** Sends `requests` in order, or `GET /` if there are none. */
-    startVisit: (script: string, workspace?: Workspace, requests?: RequestStep[]) =>
-      controller.start(script, workspace, requests),
+    startVisit,
     resetVisit: () => controller.reset(),
   };
 }

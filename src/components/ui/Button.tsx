@@ -2,6 +2,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { PRESS_SCALE, PRESS_SPRING } from '../../animations/presets';
 import { useTheme } from '../../theme/theme';
+import { blockSecondTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
@@ -62,7 +63,10 @@ export function Button({
           aria-label={label}
           aria-busy={loading}
           disabled={disabled || loading}
-          onPress={() => onPress()}
+          onPress={() => {
+            if (size === 'large') blockSecondTap();
+            onPress();
+          }}
           onPressIn={() => scale.set(withSpring(PRESS_SCALE, PRESS_SPRING))}
           onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
           className={`flex-row items-center justify-center gap-2 border py-2 ${toneClasses} ${sizeClasses}`}

@@ -36,7 +36,13 @@ export function Dialog({
             {actions.map(action => (
               <Button key={action.label} size="small" {...action} />
             ))}
-            <Button label={cancelLabel} tone="secondary" size="small" onPress={onClose} />
+            <Button
+              label={cancelLabel}
+              tone="secondary"
+              size="small"
+              disabled={actions.some(action => action.loading)}
+              onPress={onClose}
+            />
           </View>
         </ScrollView>
       </View>

@@ -15,6 +15,8 @@ interface Toast {
 const DURATION_MS = 2500;
 const DURATION_WITH_ACTION_MS = 8000;
 
+const TOP_MARGIN = 14;
+
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(message: string, action?: Toast['action']): void {
@@ -25,7 +27,7 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Shows the current toast under the header, clear of the keyboard and the pinned buttons. */
+/** A toast with an action sits under the header. A plain one covers it and takes no touches. */
 export function ToastHost() {
   const toast = useToastStore(state => state.toast);
   const { top } = useSafeAreaInsets();
@@ -37,8 +39,11 @@ export function ToastHost() {
   }, [toast]);
   if (!toast) return null;
   const { message, action } = toast;
+  const position = action
+    ? ({ top: top + BELOW_HEADER_OFFSET, pointerEvents: 'box-none' } as const)
+    : ({ top: top + TOP_MARGIN, pointerEvents: 'none' } as const);
   return (
-    <View style={[styles.container, { top: top + BELOW_HEADER_OFFSET }]}>
+    <View style={[styles.container, position]}>
       <FadeIn key={message}>
         <View
           role="status"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ExerciseItem } from '../../../core/course/types';
+import { gradeBlanks } from '../../../core/grading/gradeBlanks';
 import { isCorrectAnswer, type QuizQuestion } from '../../../core/grading/quiz';
 import { shuffleValues } from '../../../core/grading/shuffle';
 import type { Verdict } from '../../animations/VerdictMotion';
@@ -11,6 +12,14 @@ import { VerdictPanel } from '../../components/question/VerdictPanel';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useItemFlow } from '../../hooks/useItemFlow';
+
+/** A wrong option or chip is cleared. Typed answers stay, to be corrected. */
+function getRetryAnswers(question: QuizQuestion, answers: string[]): string[] {
+  if (question.type === 'choice') return [];
+  if (question.options.length === 0) return answers;
+  const blankResults = gradeBlanks(question, answers);
+  return answers.map((answer, index) => (blankResults[index] ? answer : ''));
+}
 
 /** A multiple-choice or fill-in-the-blank exercise. */
 export function QuestionExercise({
@@ -53,15 +62,16 @@ export function QuestionExercise({
         </>
       );
     }
-    // Typed answers stay, to be corrected. A chosen option or chip is cleared.
-    const retryAnswers = options.length === 0 ? answers : [];
     return (
       <>
         <VerdictPanel
           {...result}
           feedback={`${getOptionFeedback(question, answers)}\n\n**Hint.** ${question.hint}`}
         />
-        <Button label="Try again" onPress={() => changeAnswers(retryAnswers)} />
+        <Button
+          label="Try again"
+          onPress={() => changeAnswers(getRetryAnswers(question, answers))}
+        />
       </>
     );
   }

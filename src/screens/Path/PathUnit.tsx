@@ -70,7 +70,7 @@ export function PathUnit({
               />
             </View>
           </ProgressRing>
-          {isCurrent && <StartBubble />}
+          {isCurrent && <StartBubble text={percentage > 0 ? 'Go on' : 'Start'} />}
         </View>
         <Connector from={lineColor} to={isDone ? 'mint' : 'control'} isVisible={!isLast} />
       </View>

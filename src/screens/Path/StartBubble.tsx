@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 const OSCILLATION_DISTANCE = 4;
 const OSCILLATION_MS = 800;
 
-export function StartBubble() {
+export function StartBubble({ text }: { text: string }) {
   const isFocused = useIsFocused();
   const offset = useSharedValue(0);
   useEffect(() => {
@@ -27,7 +27,7 @@ export function StartBubble() {
     <Animated.View style={[styles.bubble, offsetStyle]}>
       <View className="rounded-sm border border-accent bg-card px-2 py-0.5">
         <Text variant="tiny" font="bold" color="accent" maxFontSizeMultiplier={1.2}>
-          Start
+          {text}
         </Text>
       </View>
       <View className="-mt-1 h-2 w-2 rotate-45 border-b border-r border-accent bg-card" />

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/storage';
-import { getRetryDelay } from '../../services/backoff';
 import { createMutex } from '../mutex';
 import { UNREADABLE_PREFIX } from './rowKeys';
 import { useStorageStatus } from './storageStatus';
@@ -12,6 +11,9 @@ const REMOVED = '';
 
 /** SQLite before Android 12 binds at most 999 variables in one statement. */
 const MAX_KEYS_PER_CALL = 500;
+
+/** No backoff: unsaved work is lost if the app closes, and a local retry costs little. */
+const WRITE_RETRY_MS = 1000;
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -41,7 +43,6 @@ export class RowStore {
   private readonly unreadableRows = new Map<string, string>();
   private readonly runExclusively = createMutex();
   private queuedFlush: Promise<boolean> | null = null;
-  private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(storage: KeyValueStorage) {
@@ -136,15 +137,13 @@ export class RowStore {
     try {
       await this.commitRows(rows);
     } catch {
-      this.retryTimer = setTimeout(() => void this.flushWrites(), getRetryDelay(this.failureCount));
-      this.failureCount += 1;
+      this.retryTimer = setTimeout(() => void this.flushWrites(), WRITE_RETRY_MS);
       useStorageStatus.setState({ hasFailedWrite: true });
       return false;
     }
     for (const [key, text] of rows) {
       if (this.pendingRows.get(key) === text) this.pendingRows.delete(key);
     }
-    this.failureCount = 0;
     useStorageStatus.setState({ hasFailedWrite: false });
     return true;
   }
