@@ -45,6 +45,8 @@ function CaseDetails({ testCase, result }: CaseProps) {
       {steps.map((step, index) => {
         const stepResult = result?.steps[index];
         const { request, expected } = stepResult ?? step;
+        // Only the failed step of a failed case shows its expectation, which keeps it near the top.
+        const showsExpectation = result?.status !== 'failed' || stepResult?.status === 'failed';
         return (
           <View key={index} className="gap-1.5">
             <LabeledText
@@ -52,10 +54,12 @@ function CaseDetails({ testCase, result }: CaseProps) {
             >
               {request}
             </LabeledText>
-            <OutputComparison
-              expected={expected}
-              result={stepResult?.status === 'failed' ? stepResult : undefined}
-            />
+            {showsExpectation && (
+              <OutputComparison
+                expected={expected}
+                result={stepResult?.status === 'failed' ? stepResult : undefined}
+              />
+            )}
           </View>
         );
       })}

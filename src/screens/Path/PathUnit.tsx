@@ -5,12 +5,15 @@ import { UNIT_STATUS_LABELS } from '../../components/course/unitStatus';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { ProgressRing } from '../../components/ui/ProgressRing';
-import { Text } from '../../components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDevice } from '../../services/device';
 import { useTheme } from '../../theme/theme';
 import type { ColorName } from '../../theme/tokens';
 import { StartBubble } from './StartBubble';
+
+/** Any larger, and the longest word of a title would break. */
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 /** Half of the line between two units. */
 function Connector({
@@ -82,7 +85,9 @@ export function PathUnit({
           <Text variant="overline" color="muted">
             Unit {unit.order}
           </Text>
-          <Text variant="heading">{unit.title}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {unit.title}
+          </Text>
           <View className="flex-row items-center gap-1">
             {isLocked && <Icon name="lockSimple" size={12} weight="fill" />}
             <Text variant="caption" color={textColor} className="shrink">
@@ -90,7 +95,7 @@ export function PathUnit({
             </Text>
           </View>
         </View>
-        <Text font="bold" color={textColor}>
+        <Text font="bold" color={textColor} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {percentage}%
         </Text>
       </Card>
