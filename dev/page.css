@@ -20,7 +20,9 @@ body,
 #app {
   height: 100%;
 }
-body {
+body,
+button,
+input {
   /* Phones position glyphs without hinting. */
   text-rendering: geometricPrecision;
 }
