@@ -65,6 +65,8 @@ export const useLearnerStore = create<LearnerState>(() => ({
 
 export function saveLocalFields(fields: Partial<LocalFields>): void {
   for (const [key, value] of Object.entries(fields)) getRowStore().writeRow(key, value);
+  // With its only owner row unreadable, an account's data would pass for a guest's and merge anywhere.
+  if (fields.account !== undefined) getRowStore().writeRow('accountBackup', fields.account);
   useLearnerStore.setState(fields);
 }
 

@@ -17,11 +17,12 @@ import { openRowStore, type RowStore } from './storage/rowStore';
 import { resetCursor } from './sync/syncQueue';
 
 async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<LearnerState> {
-  const [rows, progress] = await Promise.all([
+  const [{ accountBackup, ...rows }, progress] = await Promise.all([
     rowStore.readRows({
       profile: profileSchema,
       hasStarted: v.boolean(),
       account: accountSchema,
+      accountBackup: accountSchema,
       hasSeenSignInPrompt: v.boolean(),
       certificate: certificateSchema,
       hasUnsentCertificateName: v.boolean(),
@@ -35,6 +36,7 @@ async function readLearnerState(rowStore: RowStore, keys: string[]): Promise<Lea
     ...useLearnerStore.getInitialState(),
     // The fallback for an unreadable `hasStarted` row.
     hasStarted: rows.account !== undefined || Object.keys(progress).length > 0,
+    account: accountBackup ?? null,
     ...rows,
     progress,
   };

@@ -137,6 +137,13 @@ describe('an unreadable row', () => {
     expect((await phone.relaunch()).useStorageStatus.getState().unreadableRowCount).toBe(0);
   });
 
+  test('under account does not turn the data into a guest’s', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.getRowStore().flushWrites();
+    phone.storage.rows.set('account', '{"version":1,"da');
+    expect((await phone.relaunch()).isOwnedByAnotherAddress('bo@example.test')).toBe(true);
+  });
+
   test('is restored from the account', async () => {
     const phone = await launchSignedInPhone();
     const { snippet } = phone.addSnippet('Loop', 'echo 1;');
