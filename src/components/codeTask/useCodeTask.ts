@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { CodeQuestion, Item } from '../../../core/course/types';
 import { buildCaseOptions } from '../../../core/grading/caseOptions';
@@ -6,10 +6,10 @@ import { gradeCode } from '../../../core/grading/gradeCode';
 import type { CaseResult, CodeGrade } from '../../../core/grading/types';
 import { explainRun } from '../../../core/help/explainRun';
 import type { ErrorHelp } from '../../../core/help/types';
-import { repairTypography } from '../../../core/help/typography';
 import { RunnerError } from '../../../core/runner/runnerError';
 import { useItemFlow } from '../../hooks/useItemFlow';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { course } from '../../services/course';
 import { usePhpRunner } from '../../services/runner/runnerContext';
 import { getDraftKey } from '../../state/draftKeys';
@@ -60,13 +60,13 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
   const [submission, setSubmission] = useState(NO_SUBMISSION);
   const isCodeUnchanged = useStore(workbench.editor.store, state => state.code === submission.code);
   const isTyping = useKeyboardInset() > 0;
-  const isPending = useRef(false);
+  const singleFlight = useSingleFlight();
 
   useEffect(
     () => () => {
-      if (isPending.current) runner.stop();
+      if (singleFlight.isPending()) runner.stop();
     },
-    [runner],
+    [runner, singleFlight],
   );
 
   async function gradeCurrentCode(): Promise<void> {
@@ -101,15 +101,11 @@ export function useCodeTask(item: Item, question: CodeQuestion) {
   }
 
   function runTests(): void {
-    if (isPending.current) return;
-    isPending.current = true;
-    void gradeCurrentCode().finally(() => {
-      isPending.current = false;
-    });
+    singleFlight.startAction(gradeCurrentCode);
   }
 
   function repairAndRunTests(): void {
-    workbench.editor.replaceCode(repairTypography(workbench.editor.store.getState().code));
+    workbench.editor.repairTypography();
     runTests();
   }
 

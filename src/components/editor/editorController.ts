@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Completion } from '../../../core/editor/completions';
 import type { EditorEvent, EditorRequest } from '../../../core/editor/messages';
 import { normalizeCode } from '../../../core/editor/normalizeCode';
+import { repairTypography } from '../../../core/help/typography';
 import type { WebFrameHandle } from '../../services/webFrame';
 
 /** Bounds `readCode` when the page is suspended or its process has ended unreported. */
@@ -96,6 +97,11 @@ export class EditorController {
   /** Replaces the text as one undoable edit. */
   replaceCode(code: string): void {
     this.setCode('replaceCode', code);
+  }
+
+  /** Replaces curly quotes, long dashes and special spaces, as one undoable edit. */
+  repairTypography(): void {
+    this.replaceCode(repairTypography(this.store.getState().code));
   }
 
   blur(): void {

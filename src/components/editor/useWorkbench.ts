@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { isWebPage } from '../../../core/browser/isWebPage';
 import type { RequestStep } from '../../../core/course/types';
 import { normalizeCode } from '../../../core/editor/normalizeCode';
-import { repairTypography } from '../../../core/help/typography';
 import type { ScriptOptions } from '../../../core/runner/types';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { usePhpRunner } from '../../services/runner/runnerContext';
 import { useVisit } from '../browser/useVisit';
@@ -51,7 +51,7 @@ export function useWorkbench({
   const script = useScriptRun();
   const visit = useVisit();
   const [stdin, setStdin] = useState(scriptOptions.stdin ?? '');
-  const isRunPending = useRef(false);
+  const singleFlight = useSingleFlight();
 
   const isRunning = script.isRunning || visit.isLoading;
   const canStop = useDelayedFlag(isRunning, STOP_DELAY_MS);
@@ -83,11 +83,7 @@ export function useWorkbench({
   }
 
   function startRun(): void {
-    if (isRunPending.current) return;
-    isRunPending.current = true;
-    void runCode().finally(() => {
-      isRunPending.current = false;
-    });
+    singleFlight.startAction(runCode);
   }
 
   function stopRun(): void {
@@ -108,7 +104,7 @@ export function useWorkbench({
   }
 
   function repairCode(): void {
-    editor.replaceCode(repairTypography(editor.store.getState().code));
+    editor.repairTypography();
     startRun();
   }
 
