@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../navigation/routes';
+import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { EDITOR_DRAFT_KEY } from '../../state/draftKeys';
 import { useDraftStore } from '../../state/draftStore';
 import { useSnippet } from '../../state/snippetHooks';
@@ -46,12 +47,12 @@ export function EditorScreen() {
   const openedSnippet = source.kind === 'snippet' ? source.snippet : null;
 
   function openSnippets() {
-    workbench.editor.blur();
+    dismissKeyboard();
     navigation.navigate('Snippets');
   }
 
   function openSaveSheet() {
-    workbench.editor.blur();
+    dismissKeyboard();
     void workbench.readCode().then(setCodeToSave);
   }
 

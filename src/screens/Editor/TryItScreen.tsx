@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { course } from '../../services/course';
+import { dismissKeyboard } from '../../services/dismissKeyboard';
 import { getDraftKey } from '../../state/draftKeys';
 import { getDraft, useDraftStore } from '../../state/draftStore';
 import { SaveSnippetSheet } from '../Snippets/SaveSnippetSheet';
@@ -31,7 +32,7 @@ export function TryItScreen({ route }: ScreenProps<'TryIt'>) {
   const [codeToSave, setCodeToSave] = useState<string | null>(null);
 
   function openSaveSheet() {
-    workbench.editor.blur();
+    dismissKeyboard();
     void workbench.readCode().then(setCodeToSave);
   }
 
